@@ -1,0 +1,4 @@
+from collections.abc import Awaitable, Callable
+from email.message import EmailMessage
+
+MailSender = Callable[[EmailMessage], Awaitable[None]]

@@ -1,0 +1,38 @@
+"""Operator commands: `python -m gateway.cli`."""
+
+import asyncio
+import json
+
+import typer
+
+from gateway.citizens import revisions
+from gateway.database import open_transaction
+from gateway.fhir.commands import commands as fhir_commands
+from gateway.library.commands import commands as library_commands
+from gateway.main import create_api
+from gateway.settings import DatabaseSettings, load_settings
+
+app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(library_commands)
+app.add_typer(fhir_commands)
+
+
+@app.command()
+def export_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))
+
+
+@app.command()
+def reset_sync_epoch() -> None:
+    """After a database restore, make every phone download again and push its own data again."""
+
+    async def reset() -> str:
+        async with open_transaction(load_settings(DatabaseSettings)) as connection:
+            return await revisions.reset_sync_epoch(connection)
+
+    typer.echo(f"The sync epoch is now {asyncio.run(reset())}.")
+
+
+if __name__ == "__main__":
+    app()

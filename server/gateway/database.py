@@ -1,0 +1,121 @@
+"""The engine, the declarative base and the per-request connection."""
+
+from collections.abc import AsyncIterator, Iterable
+from contextlib import asynccontextmanager
+from datetime import datetime
+from functools import partial
+from typing import Annotated, Any, ClassVar
+
+import asyncpg
+from fastapi import Depends, Request
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    any_,
+    exc,
+    literal,
+)
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from gateway.errors import UnavailableError
+from gateway.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+
+class Base(DeclarativeBase):
+    """Models declare tables; services run Core statements on them, without an ORM session."""
+
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        int: BigInteger,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+    }
+
+
+def is_any_of(column: SQLColumnExpression[Any], values: Iterable[str]) -> ColumnElement[bool]:
+    """Like `IN`, but with one array parameter: asyncpg allows only 32,767 parameters."""
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def build_upsert(model: type[Base], *updated_columns: str) -> Insert:
+    """Build an INSERT that overwrites `updated_columns` when the primary key exists."""
+    statement = insert(model)
+    return statement.on_conflict_do_update(
+        index_elements=list(model.__table__.primary_key),
+        set_={name: statement.excluded[name] for name in updated_columns},
+    )
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL, because SQLAlchemy's dialect does not accept `sslmode`.
+        async_creator=partial(
+            asyncpg.connect, settings.database_url, timeout=CONNECT_TIMEOUT_SECONDS
+        ),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncConnection]:
+    """Run one transaction on an engine of its own, for migrations and commands."""
+    engine = create_database_engine(settings)
+    try:
+        async with engine.begin() as connection:
+            yield connection
+    finally:
+        await engine.dispose()
+
+
+@asynccontextmanager
+async def connect(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Run a transaction on a pooled connection; a database outage raises `UnavailableError`."""
+    try:
+        connection = await engine.connect()
+    except (OSError, asyncpg.PostgresError, exc.DBAPIError, exc.TimeoutError) as error:
+        raise UnavailableError from error
+    try:
+        yield connection
+        await connection.commit()
+    except OSError as error:
+        raise UnavailableError from error
+    except exc.DBAPIError as error:
+        if error.connection_invalidated:
+            raise UnavailableError from error
+        raise
+    finally:
+        await connection.close()
+
+
+async def get_connection(request: Request) -> AsyncIterator[AsyncConnection]:
+    """Yield the request's only connection: autocommit for GET, otherwise one transaction."""
+    state = request.app.state
+    engine = state.autocommit_engine if request.method == "GET" else state.engine
+    async with connect(engine) as connection:
+        yield connection
+
+
+# With the default scope, FastAPI would commit after it has sent the response.
+Connection = Annotated[AsyncConnection, Depends(get_connection, scope="function")]

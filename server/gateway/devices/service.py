@@ -1,0 +1,101 @@
+"""Pairing codes, linking and revocation."""
+
+import re
+import uuid
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from gateway.citizens.revisions import get_citizen_topic, publish_changes
+from gateway.devices import schemas
+from gateway.devices.credentials import CredentialClaims, encode_credential
+from gateway.devices.errors import ExpiredCodeError, UnreadableCodeError, UsedCodeError
+from gateway.devices.models import Device, PairingCode
+from gateway.outbox.service import enqueue_message
+from gateway.settings import Settings
+from gateway.tokens import generate_token, hash_token
+
+PAYLOAD_PREFIX = "ANAMNA1:"
+PAYLOAD_PATTERN = re.compile(PAYLOAD_PREFIX + "([A-Z2-7]{52})")
+DEVICE_LINKED_MESSAGE = "device_linked"
+
+
+async def create_pairing_code(
+    connection: AsyncConnection, *, citizen_id: str, settings: Settings
+) -> schemas.PairingCode:
+    token = generate_token()
+    expires_at = datetime.now(UTC) + timedelta(seconds=settings.pairing_code_ttl_seconds)
+    await connection.execute(
+        insert(PairingCode).values(
+            token_hash=hash_token(token), citizen_id=citizen_id, expires_at=expires_at
+        )
+    )
+    return schemas.PairingCode(payload=PAYLOAD_PREFIX + token, expires_at=expires_at)
+
+
+def hash_pairing_payload(payload: str) -> bytes:
+    """Hash the token in `payload`, ignoring the case and whitespace of a typed or pasted code."""
+    match = PAYLOAD_PATTERN.fullmatch("".join(payload.split()).upper())
+    if match is None:
+        raise UnreadableCodeError
+    return hash_token(match[1])
+
+
+async def link_device(
+    connection: AsyncConnection, *, payload: str, device_name: str, settings: Settings
+) -> schemas.DeviceLink:
+    is_scanned_code = PairingCode.token_hash == hash_pairing_payload(payload)
+    result = await connection.execute(select(PairingCode).where(is_scanned_code).with_for_update())
+    code = result.first()
+    now = datetime.now(UTC)
+    if code is None:
+        raise UnreadableCodeError
+    if code.device_id is not None:
+        raise UsedCodeError
+    if code.expires_at <= now:
+        raise ExpiredCodeError
+
+    claims = CredentialClaims(device_id=uuid.uuid4(), secret=generate_token())
+    await connection.execute(
+        insert(Device).values(
+            id=claims.device_id,
+            citizen_id=code.citizen_id,
+            name=device_name.strip(),
+            secret_hash=hash_token(claims.secret),
+            linked_at=now,
+        )
+    )
+    await connection.execute(
+        update(PairingCode).where(is_scanned_code).values(device_id=claims.device_id)
+    )
+    await enqueue_message(
+        connection, kind=DEVICE_LINKED_MESSAGE, payload={"deviceId": str(claims.device_id)}
+    )
+    return schemas.DeviceLink(
+        device_credential=encode_credential(claims, settings),
+        device_id=claims.device_id,
+        citizen_id=code.citizen_id,
+        linked_at=now,
+    )
+
+
+async def revoke_devices(
+    connection: AsyncConnection, *, citizen_id: str, device_id: uuid.UUID | None = None
+) -> None:
+    """Revoke the citizen's device `device_id`, or all their devices and unused pairing codes."""
+    statement = (
+        update(Device)
+        .where(Device.citizen_id == citizen_id, Device.revoked_at.is_(None))
+        .values(revoked_at=func.now())
+    )
+    if device_id is None:
+        await connection.execute(
+            delete(PairingCode).where(
+                PairingCode.citizen_id == citizen_id, PairingCode.device_id.is_(None)
+            )
+        )
+    else:
+        statement = statement.where(Device.id == device_id)
+    await connection.execute(statement)
+    await publish_changes(connection, topics=[get_citizen_topic(citizen_id)])

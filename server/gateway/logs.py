@@ -1,0 +1,29 @@
+"""Structured logs that hold ids only."""
+
+import logging
+import traceback
+
+import structlog
+
+logger = structlog.get_logger()
+
+
+def configure_logging() -> None:
+    # uvicorn's access log prints query strings, which hold library search terms.
+    logging.getLogger("uvicorn.access").disabled = True
+    structlog.configure(
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            structlog.processors.JSONRenderer(),
+        ],
+    )
+
+
+def log_exception(event: str, error: BaseException, **ids: object) -> None:
+    """Log the type and stack of `error`, but not its message, which can quote record data."""
+    stack = [
+        f"{frame.filename}:{frame.lineno}" for frame in traceback.extract_tb(error.__traceback__)
+    ]
+    logger.error(event, error_type=type(error).__name__, stack=stack, **ids)

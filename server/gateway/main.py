@@ -1,0 +1,79 @@
+"""The application factory: `uvicorn --factory gateway.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.gzip import GZipMiddleware
+
+from gateway import health
+from gateway.contacts.router import router as contacts_router
+from gateway.database import create_database_engine
+from gateway.devices.router import router as devices_router
+from gateway.documents.router import router as documents_router
+from gateway.error_handlers import add_error_handlers
+from gateway.library.router import router as library_router
+from gateway.logs import configure_logging
+from gateway.middleware.body_limit import BodyLimitMiddleware
+from gateway.middleware.request_log import RequestLogMiddleware
+from gateway.middleware.transport_security import TransportSecurityMiddleware
+from gateway.notifications.router import router as notifications_router
+from gateway.record_system.router import router as record_system_router
+from gateway.reports.router import router as reports_router
+from gateway.schemas import ErrorResponse
+from gateway.settings import Settings, load_settings
+from gateway.updates.router import router as updates_router
+from gateway.user_records.router import router as user_records_router
+from gateway.web.router import router as web_router
+
+ROUTERS = [
+    devices_router,
+    documents_router,
+    notifications_router,
+    user_records_router,
+    contacts_router,
+    reports_router,
+    library_router,
+    updates_router,
+    record_system_router,
+    web_router,
+    health.router,
+]
+
+
+@asynccontextmanager
+async def dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Anamna gateway",
+        openapi_url=None,
+        lifespan=dispose_engine_on_shutdown,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or load_settings(Settings)
+    configure_logging()
+
+    app = create_api()
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings)
+    app.state.autocommit_engine = app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    # The middleware added last is the outermost.
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(TransportSecurityMiddleware, allows_http=settings.allows_http)
+    return app

@@ -1,0 +1,10 @@
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from gateway.settings import Settings
+
+
+def add_report_jobs(
+    scheduler: AsyncIOScheduler, *, engine: AsyncEngine, settings: Settings
+) -> None:
+    pass
