@@ -11,13 +11,15 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from gateway.citizens.revisions import lock_profiles, set_profile_revisions
 from gateway.citizens.schemas import BatchResult
 from gateway.database import build_upsert
-from gateway.documents.locations import lock_documents
+from gateway.documents.locations import lock_document, lock_documents
 from gateway.documents.models import Document, DocumentLocation
-from gateway.documents.schemas import Attachment, RecordDocument, document_adapter
+from gateway.documents.schemas import Attachment, RecordDocument
 from gateway.errors import InvalidRequestError
+from gateway.outbox.service import enqueue_message
 from gateway.schemas import FieldError
 
 MAX_DOCUMENT_KILOBYTES = 256
+ATTACHMENT_DELETION_KIND = "attachment_deletion"
 
 
 class DocumentRow(NamedTuple):
@@ -101,7 +103,7 @@ async def ingest_documents(
                 "deleted_at": None,
             }
         )
-        previous = document_adapter.validate_json(stored.body) if stored.body else None
+        previous = stored.parse_body()
         body = serialize_document(document, previous.attachments if previous else [])
         if body == stored.body:
             continue
@@ -128,7 +130,7 @@ def count_changes(changes: Sequence[DocumentChange], *, document_count: int) -> 
 
 
 async def delete_document(connection: AsyncConnection, *, document_id: str) -> None:
-    stored = (await lock_documents(connection, document_ids=[document_id]))[document_id]
+    stored = await lock_document(connection, document_id=document_id)
     if stored.deleted_at is not None:
         return
     now = datetime.now(UTC)
@@ -138,8 +140,15 @@ async def delete_document(connection: AsyncConnection, *, document_id: str) -> N
         # The record system's clock may be ahead of this one.
         .values(deleted_at=max(now, stored.updated_at or now))
     )
-    if stored.body is not None:
-        document = document_adapter.validate_json(stored.body)
-        revisions = await lock_profiles(connection, profile_ids=[document.profile_id])
-        tombstone = DocumentRow(document.profile_id, document.id, document.type, body=None)
-        await write_document_rows(connection, rows=[tombstone], locked_revisions=revisions)
+    document = stored.parse_body()
+    if document is None:
+        return
+    revisions = await lock_profiles(connection, profile_ids=[document.profile_id])
+    tombstone = DocumentRow(document.profile_id, document.id, document.type, body=None)
+    await write_document_rows(connection, rows=[tombstone], locked_revisions=revisions)
+    if attachment_ids := [attachment.id for attachment in document.attachments]:
+        await enqueue_message(
+            connection,
+            kind=ATTACHMENT_DELETION_KIND,
+            payload={"document_id": document_id, "attachment_ids": attachment_ids},
+        )

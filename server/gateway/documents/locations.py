@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from gateway.database import build_upsert, is_any_of
 from gateway.documents.models import Document, DocumentLocation
-from gateway.documents.schemas import RecordDocument
+from gateway.documents.schemas import RecordDocument, document_adapter
 
 
 @dataclass(frozen=True)
@@ -20,6 +20,9 @@ class StoredVersion:
     updated_at: datetime | None
     deleted_at: datetime | None
     body: str | None
+
+    def parse_body(self) -> RecordDocument | None:
+        return document_adapter.validate_json(self.body) if self.body else None
 
     def supersedes(self, document: RecordDocument) -> bool:
         if document.updated_at is None:
@@ -59,3 +62,7 @@ async def lock_documents(
         row.id: StoredVersion(row.profile_id, row.updated_at, row.deleted_at, row.body)
         for row in result
     }
+
+
+async def lock_document(connection: AsyncConnection, *, document_id: str) -> StoredVersion:
+    return (await lock_documents(connection, document_ids=[document_id]))[document_id]

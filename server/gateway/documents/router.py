@@ -1,12 +1,17 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+import aiofiles.os
+from fastapi import APIRouter, Path, Query, Response
+from fastapi.responses import FileResponse
 
 from gateway.database import Connection
 from gateway.devices.authorization import CurrentCaller
 from gateway.documents import service
+from gateway.documents.attachment_files import get_file_path
 from gateway.documents.schemas import DocumentPage, DocumentType
-from gateway.schemas import MAX_REVISION
+from gateway.errors import NotFoundError
+from gateway.schemas import MAX_REVISION, Identifier
+from gateway.settings import CurrentSettings
 
 DEFAULT_PAGE_SIZE = 200
 MAX_PAGE_SIZE = 500
@@ -33,3 +38,27 @@ async def list_documents(
         limit=limit,
     )
     return Response(page_json, media_type="application/json")
+
+
+@router.get("/documents/{id}/attachments/{attachmentId}", response_class=FileResponse)
+async def download_attachment(
+    caller: CurrentCaller,
+    connection: Connection,
+    settings: CurrentSettings,
+    document_id: Annotated[Identifier, Path(alias="id")],
+    attachment_id: Annotated[str, Path(alias="attachmentId")],
+) -> FileResponse:
+    document = await service.get_document(
+        connection, document_id=document_id, profile_ids=caller.profile_revisions
+    )
+    attachment = next((item for item in document.attachments if item.id == attachment_id), None)
+    if attachment is None:
+        raise NotFoundError
+    path = get_file_path(settings.attachment_directory, attachment.id)
+    return FileResponse(
+        path,
+        media_type=attachment.content_type,
+        filename=attachment.file_name,
+        # Read here, so that a storage outage is a 503 and not an error in mid-response.
+        stat_result=await aiofiles.os.stat(path),
+    )
