@@ -1,7 +1,10 @@
 """Settings, read from environment variables. No secret has a default."""
 
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Annotated, ClassVar, TypeVar
+from urllib.parse import urlsplit
+from zoneinfo import ZoneInfo
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
@@ -35,6 +38,7 @@ class Settings(DatabaseSettings):
     mail_from: str
     attachment_directory: Path
     pairing_code_ttl_seconds: PositiveInt = 300
+    time_zone: ZoneInfo = ZoneInfo("Europe/Sofia")
 
     @field_validator("public_url", "report_delivery_url")
     @classmethod
@@ -42,6 +46,26 @@ class Settings(DatabaseSettings):
         if not (cls.allows_http or url.startswith("https://")):
             raise ValueError("the URL must start with https://")
         return url.rstrip("/")
+
+    @field_validator("smtp_url")
+    @classmethod
+    def validate_smtp_url(cls, smtp_url: SecretStr) -> SecretStr:
+        try:
+            url = urlsplit(smtp_url.get_secret_value())
+            is_valid = url.scheme in ("smtp", "smtps") and url.hostname and url.port != 0
+        except ValueError:
+            # Replaced, because urllib's message can quote part of the password.
+            is_valid = False
+        if not is_valid:
+            raise ValueError("expected smtp[s]://[user:password@]host[:port], percent-encoded")
+        return smtp_url
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_mail_from(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("expected an address, such as Anamna <anamna@example.org>")
+        return mail_from
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -2,7 +2,9 @@
 
 import re
 import uuid
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from typing import Literal
 
 from sqlalchemy import delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -12,6 +14,7 @@ from gateway.devices import schemas
 from gateway.devices.credentials import CredentialClaims, encode_credential
 from gateway.devices.errors import ExpiredCodeError, UnreadableCodeError, UsedCodeError
 from gateway.devices.models import Device, PairingCode
+from gateway.errors import NotFoundError
 from gateway.outbox.service import enqueue_message
 from gateway.settings import Settings
 from gateway.tokens import generate_token, hash_token
@@ -19,6 +22,19 @@ from gateway.tokens import generate_token, hash_token
 PAYLOAD_PREFIX = "ANAMNA1:"
 PAYLOAD_PATTERN = re.compile(PAYLOAD_PREFIX + "([A-Z2-7]{52})")
 DEVICE_LINKED_MESSAGE = "device_linked"
+
+
+@dataclass(frozen=True)
+class LinkedDevice:
+    id: uuid.UUID
+    name: str
+    linked_at: datetime
+
+
+@dataclass(frozen=True)
+class PairingState:
+    status: Literal["waiting", "expired", "linked"]
+    device_name: str | None = None
 
 
 async def create_pairing_code(
@@ -40,6 +56,31 @@ def hash_pairing_payload(payload: str) -> bytes:
     if match is None:
         raise UnreadableCodeError
     return hash_token(match[1])
+
+
+async def get_pairing_state(
+    connection: AsyncConnection, *, citizen_id: str, token_hash: bytes
+) -> PairingState:
+    result = await connection.execute(
+        select(PairingCode.expires_at, Device.name)
+        .outerjoin(Device, Device.id == PairingCode.device_id)
+        .where(PairingCode.token_hash == token_hash, PairingCode.citizen_id == citizen_id)
+    )
+    code = result.first()
+    if code is not None and code.name is not None:
+        return PairingState("linked", device_name=code.name)
+    if code is not None and code.expires_at > datetime.now(UTC):
+        return PairingState("waiting")
+    return PairingState("expired")
+
+
+async def expire_pairing_codes(connection: AsyncConnection, *, citizen_id: str) -> None:
+    now = datetime.now(UTC)
+    await connection.execute(
+        update(PairingCode)
+        .where(PairingCode.citizen_id == citizen_id, PairingCode.expires_at > now)
+        .values(expires_at=now)
+    )
 
 
 async def link_device(
@@ -78,6 +119,31 @@ async def link_device(
         citizen_id=code.citizen_id,
         linked_at=now,
     )
+
+
+async def list_devices(connection: AsyncConnection, *, citizen_id: str) -> list[LinkedDevice]:
+    """Return the citizen's devices that are not revoked, newest first."""
+    result = await connection.execute(
+        select(Device.id, Device.name, Device.linked_at)
+        .where(Device.citizen_id == citizen_id, Device.revoked_at.is_(None))
+        .order_by(Device.linked_at.desc())
+    )
+    return [LinkedDevice(**row._asdict()) for row in result]
+
+
+async def get_device(
+    connection: AsyncConnection, *, citizen_id: str, device_id: uuid.UUID
+) -> LinkedDevice:
+    """Return the citizen's device `device_id`, even if it is revoked."""
+    result = await connection.execute(
+        select(Device.id, Device.name, Device.linked_at).where(
+            Device.citizen_id == citizen_id, Device.id == device_id
+        )
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError
+    return LinkedDevice(**row._asdict())
 
 
 async def revoke_devices(

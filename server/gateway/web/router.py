@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+import gateway.accounts.models  # noqa: F401
+
 router = APIRouter()
