@@ -72,7 +72,8 @@ def build_prefix_range(kind: TermKind, prefix: str, factor: float) -> TermRange:
 
 def generate_word_ranges(word: str) -> Iterator[TermRange]:
     yield build_exact_range(TermKind.KEYWORD, word, EXACT_FACTOR)
-    yield build_prefix_range(TermKind.KEYWORD, word, PREFIX_FACTOR)
+    if not word.isdigit():
+        yield build_prefix_range(TermKind.KEYWORD, word, PREFIX_FACTOR)
     yield build_exact_range(TermKind.SUMMARY, word, EXACT_FACTOR)
     if not word.isalpha():
         return
