@@ -3,18 +3,7 @@
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import (
-    JSON,
-    ColumnElement,
-    Row,
-    and_,
-    cast,
-    exists,
-    func,
-    or_,
-    select,
-    union_all,
-)
+from sqlalchemy import JSON, ColumnElement, Row, and_, cast, func, or_, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
@@ -35,11 +24,15 @@ def build_audience_conditions(
 ) -> list[ColumnElement[bool]]:
     """Return one condition for each source of the citizen's notifications."""
     is_shared = Notification.citizen_id.is_(None)
-    is_target_present = Notification.document_id.is_(None) | exists().where(
-        Document.profile_id == Notification.profile_id,
-        Document.id == Notification.document_id,
-        Document.body.is_not(None),
+    # A scalar subquery: PostgreSQL plans an EXISTS under OR as a scan of every document.
+    is_document_present = (
+        select(Document.body.is_not(None))
+        .where(
+            Document.profile_id == Notification.profile_id, Document.id == Notification.document_id
+        )
+        .scalar_subquery()
     )
+    is_target_present = Notification.document_id.is_(None) | is_document_present
     return [
         Notification.citizen_id == citizen_id,
         and_(is_shared, Notification.profile_id.is_(None)),
