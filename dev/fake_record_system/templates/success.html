@@ -1,0 +1,1 @@
+<p class="success">{{ message }}</p>
