@@ -99,8 +99,8 @@ class FaultMiddleware:
             return {"type": "http.request", "body": body}
 
         mode = select_mode(scenario, request)
-        if mode == "slow":
-            await scenario.mode_changed.wait()
+        while mode == "slow" and scenario.state.mode == "slow":
+            await scenario.wait_for_update()
         app = build_fault_response(mode, scenario.state.rejection, request) or self.app
         if mode == "offline":
             await drop_connection(scope, receive)

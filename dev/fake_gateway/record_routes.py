@@ -1,10 +1,10 @@
-"""The phone's routes for linking and for reading the record."""
+"""The phone's routes for linking, and for reading the record and the library."""
 
 import uuid
 from datetime import UTC, datetime
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from dev.fake_gateway.scenario import CurrentScenario
 from gateway.citizens.schemas import ProfileList
@@ -13,6 +13,7 @@ from gateway.devices.schemas import DeviceLink, LinkRequest, Revisions
 from gateway.documents.router import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from gateway.documents.schemas import DocumentPage, DocumentType
 from gateway.errors import NotFoundError
+from gateway.library.schemas import LibraryTopicList
 
 router = APIRouter()
 
@@ -37,15 +38,7 @@ async def unlink_device() -> None:
 
 @router.get("/revisions", response_model_exclude_none=True)
 async def get_revisions(scenario: CurrentScenario) -> Revisions:
-    return Revisions(
-        citizen_revision=scenario.citizen_revision,
-        profile_revisions={
-            profile.id: scenario.profile_revisions.get(profile.id, 0)
-            for profile in scenario.state.profiles
-        },
-        broadcast_revision=0,
-        sync_epoch=scenario.state.sync_epoch,
-    )
+    return scenario.get_revisions()
 
 
 @router.get("/profiles")
@@ -86,4 +79,29 @@ async def list_documents(
         if has_more
         else scenario.profile_revisions.get(profile_id, 0),
         has_more=has_more,
+    )
+
+
+@router.get("/documents/{document_id}/attachments/{attachment_id}")
+async def download_attachment(
+    document_id: str, attachment_id: str, scenario: CurrentScenario
+) -> Response:
+    attachments = scenario.get_document(document_id).attachments
+    attachment = next((item for item in attachments if item.id == attachment_id), None)
+    content = scenario.state.attachment_contents.get(attachment_id)
+    if attachment is None or content is None:
+        raise NotFoundError
+    return Response(content, media_type=attachment.content_type)
+
+
+@router.get("/library")
+async def list_topics(scenario: CurrentScenario, q: str = "") -> LibraryTopicList:
+    """Match by substring, in the order of the fixtures."""
+    query = q.strip().casefold()
+    return LibraryTopicList(
+        items=[
+            topic
+            for topic in scenario.state.topics
+            if query in " ".join([topic.title, topic.summary, *topic.codes]).casefold()
+        ]
     )
