@@ -19,6 +19,7 @@
 .card.centered {
   align-items: center;
   text-align: center;
+  text-wrap: balance;
 }
 
 .card-footer {
@@ -126,11 +127,12 @@ form[aria-busy="true"] .button {
 }
 
 .pill {
-  padding: 0 16px;
+  gap: 6px;
+  padding: 0 clamp(10px, 3vw, 16px);
   border-color: var(--divider);
   border-radius: 999px;
   color: var(--text);
-  font-size: 1rem;
+  font-size: 0.9375rem;
 }
 
 .field label {

@@ -53,6 +53,11 @@ main {
   gap: 8px;
 }
 
+.account-name {
+  font-size: 0.9375rem;
+  line-height: 1.25;
+}
+
 .account,
 .tabs {
   width: 100%;

@@ -2,7 +2,7 @@
 {% import "components.html" as ui with context %}
 {% block title %}{{ text.sign_in.title }}{% endblock %}
 {% block content %}
-<div class="columns landing">
+<div class="columns">
   <div class="card">
     <h1>{{ text.sign_in.title }}</h1>
     <p class="secondary">{{ text.sign_in.introduction }}</p>
