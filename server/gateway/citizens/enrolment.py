@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 
+from gateway.citizens.clinical_summary import keep_imported_facts
 from gateway.citizens.models import Citizen, Profile, ProfileAccess
 from gateway.citizens.revisions import increment_citizen_revisions, lock_profiles
 from gateway.citizens.schemas import BatchResult, CitizenEnrolment, ClinicalSummary
@@ -130,11 +131,13 @@ def find_conflicts(
 def apply_defaults(citizen: CitizenEnrolment, stored: CitizenEnrolment | None) -> CitizenEnrolment:
     """Keep the stored language and clinical summary where the batch omits them."""
     language = stored.language if stored else DEFAULT_LANGUAGE
-    clinical_summary = stored.clinical_summary if stored else ClinicalSummary()
+    clinical_summary = (stored and stored.clinical_summary) or ClinicalSummary()
+    if citizen.clinical_summary:
+        clinical_summary = keep_imported_facts(citizen.clinical_summary, clinical_summary)
     return citizen.model_copy(
         update={
             "language": citizen.language or language,
-            "clinical_summary": citizen.clinical_summary or clinical_summary,
+            "clinical_summary": clinical_summary,
             "child_citizen_ids": sorted(set(citizen.child_citizen_ids)),
         }
     )

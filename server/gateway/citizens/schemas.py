@@ -23,6 +23,11 @@ class ClinicalFact(Schema):
     detail: Text | None = None
     code: Text | None = None
     status: Text | None = None
+    source_ids: list[Identifier] = Field(
+        default_factory=list,
+        exclude_if=lambda source_ids: not source_ids,
+        description="The imported resources that state this fact; only they can retract it.",
+    )
 
 
 class ClinicalSummary(Schema):

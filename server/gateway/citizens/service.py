@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from datetime import date
+from typing import NamedTuple
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -10,11 +12,28 @@ from gateway.citizens import schemas
 from gateway.citizens.models import Citizen, Profile, ProfileAccess
 from gateway.database import is_any_of
 from gateway.errors import NotFoundError
+from gateway.schemas import Language
+
+
+class RecordHolder(NamedTuple):
+    profile_id: str
+    birth_date: date
+    language: Language
 
 
 async def require_citizen(connection: AsyncConnection, *, citizen_id: str) -> None:
     if not await connection.scalar(select(exists().where(Citizen.id == citizen_id))):
         raise NotFoundError(f"Citizen {citizen_id!r} is not enrolled.")
+
+
+async def get_record_holder(connection: AsyncConnection, *, citizen_id: str) -> RecordHolder:
+    await require_citizen(connection, citizen_id=citizen_id)
+    result = await connection.execute(
+        select(Profile.id, Profile.birth_date, Citizen.language)
+        .join(Citizen)
+        .where(Citizen.id == citizen_id)
+    )
+    return RecordHolder._make(result.one())
 
 
 async def get_reader_ids(

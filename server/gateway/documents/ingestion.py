@@ -43,6 +43,10 @@ def serialize_document(document: RecordDocument, attachments: list[Attachment]) 
     return document.model_copy(update=lists).model_dump_json(exclude_unset=True)
 
 
+def is_too_large(document: RecordDocument) -> bool:
+    return len(serialize_document(document, []).encode()) > MAX_DOCUMENT_KILOBYTES * 1024
+
+
 def find_batch_errors(
     documents: Sequence[RecordDocument], profile_ids: Collection[str]
 ) -> Iterator[FieldError]:
@@ -55,7 +59,7 @@ def find_batch_errors(
             problems["profileId"] = f"Profile {document.profile_id!r} is not enrolled"
         if document.attachments:
             problems["attachments"] = "Attachments are added through the attachments route"
-        if len(serialize_document(document, []).encode()) > MAX_DOCUMENT_KILOBYTES * 1024:
+        if is_too_large(document):
             problems["payload"] = f"The document exceeds {MAX_DOCUMENT_KILOBYTES} KB"
         seen_ids.add(document.id)
         for field, problem in problems.items():
