@@ -212,3 +212,23 @@ iframe {
 .pairing-code p + p {
   margin-top: 8px;
 }
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 14px;
+}
+caption {
+  padding-bottom: 4px;
+  font-weight: 600;
+  text-align: left;
+}
+th,
+td {
+  padding: 4px 0;
+  border-top: 1px solid var(--divider);
+  font-weight: 400;
+  text-align: left;
+}
+td {
+  text-align: right;
+}

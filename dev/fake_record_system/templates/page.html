@@ -12,7 +12,7 @@
     <header>
       <div>
         <h1>Fake record system</h1>
-        <p>Plays the national record system for Anamna. Every person here is invented.</p>
+        <p>Plays the national record system for Anamna. The demo citizens are invented.</p>
       </div>
       <nav>
         <a href="{{ settings.dev_app_url }}" target="_blank">Open the app</a>

@@ -90,6 +90,22 @@ documents:
           lastPerformedDate: !date -11m-15d,
           nextDueDate: !date +20d,
         }
+  - id: doc-nikola-assessment
+    type: medicalExpertise
+    title: Assessment for support at school
+    status: scheduled
+    issuedAt: !time -11d 09:30
+    issuer: *specialist
+    diagnoses: *asthma
+    committee: Paediatric advisory committee
+    extraFields:
+      [
+        {
+          label: Please bring,
+          value: The asthma care plan and the latest spirometry,
+        },
+      ]
+    relatedDocumentIds: [doc-nikola-asthma-plan]
   - id: doc-nikola-asthma-stay
     type: hospitalStay
     title: Asthma attack

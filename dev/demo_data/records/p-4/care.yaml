@@ -69,6 +69,16 @@ documents:
     department: Очно отделение
     instructions: Носете списъка с лекарствата си. Осигурете си придружител за прибирането.
     relatedDocumentIds: [doc-stoyan-cataract-referral]
+  - id: doc-stoyan-rehabilitation-stay
+    type: hospitalStay
+    title: Сърдечна рехабилитация
+    status: inProgress
+    issuedAt: !time -3d 07:30
+    issuer: *hospital
+    diagnoses: *heart
+    admittedAt: !time -3d 07:00
+    admissionType: Дневен стационар
+    department: Кардиологична рехабилитация
   - id: doc-stoyan-heart-failure-stay
     type: hospitalStay
     title: Обострена сърдечна недостатъчност
@@ -137,6 +147,22 @@ documents:
     validFrom: !date -8d
     appealDeadline: !date +6d
     relatedDocumentIds: [doc-stoyan-heart-failure-stay, doc-stoyan-expertise]
+  - <<: *expertise
+    id: doc-stoyan-mobility-aid
+    title: Заявление за помощно средство
+    status: submitted
+    issuedAt: !time -4d 10:20
+    diagnoses: { M17.1: Артроза на коляното }
+    committee: Лекарска консултативна комисия
+  - <<: *expertise
+    id: doc-stoyan-appealed-expertise
+    title: Обжалвано решение на ТЕЛК
+    status: appealed
+    issuedAt: !time -3y-4m 12:00
+    decision: Определени са 42% вид и степен на увреждане. Решението е обжалвано от пациента.
+    incapacityPercent: 42
+    appealDeadline: !date -3y-4m+14d
+    relatedDocumentIds: [doc-stoyan-expertise]
   - <<: *expertise
     id: doc-stoyan-expertise
     title: Експертно решение на ТЕЛК
