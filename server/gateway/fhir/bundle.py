@@ -112,15 +112,17 @@ class Entry:
 
         find_entry = self.bundle.find_entry
         own_url = RESTFUL_URL.fullmatch(root.full_url)
-        target = own_url and find_entry(own_url["base"] + url)
+        target = find_entry(own_url["base"] + url) if own_url else None
         target = target or find_entry(url) or find_entry(unquote(url))
         if not target and (absolute_url := RESTFUL_URL.fullmatch(url)):
             candidate = find_entry(absolute_url["relative_url"])
             # An entry with another server's URL is another resource, whatever its id.
             if candidate and not RESTFUL_URL.fullmatch(candidate.full_url):
                 target = candidate
+        if target or "identifier" not in reference:
+            return target
         token = get_identifier_token(get_object(reference, "identifier"))
-        return target or find_entry(f"{get_string(reference, 'type')}?identifier={token}")
+        return find_entry(f"{get_string(reference, 'type')}?identifier={token}")
 
 
 class Bundle:

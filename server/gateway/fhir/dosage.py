@@ -60,6 +60,7 @@ class DoseAndRate(Element):
     dose_quantity: Quantity = Quantity()
     dose_range: Range = Range()
     rate_quantity: Quantity = Quantity()
+    rate_range: Range = Range()
     rate_ratio: Ratio = Ratio()
 
 
@@ -142,7 +143,7 @@ def describe_structured_dosage(dosage: Dosage, translator: Translator) -> str:
     text = join_distinct(
         [
             amount,
-            dose.rate_quantity.display or dose.rate_ratio.display,
+            dose.rate_quantity.display or dose.rate_range.display or dose.rate_ratio.display,
             describe_timing(dosage.timing, translator),
             dosage.route.display,
             f"{as_needed} ({condition.display})" if condition and condition.display else as_needed,
