@@ -1,0 +1,2 @@
+export const pushContacts = () => async () => {};
+export const pullContacts = () => async () => {};

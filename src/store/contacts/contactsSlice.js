@@ -1,0 +1,2 @@
+export const selectPendingContactCount = () => 0;
+export default (state = {}) => state;

@@ -1,0 +1,2 @@
+export const pushReadStatus = () => async () => {};
+export const pullNotifications = () => async () => {};

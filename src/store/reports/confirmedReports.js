@@ -1,0 +1,3 @@
+const NO_IDS = new Set();
+
+export const selectConfirmedDocumentIds = () => NO_IDS;

@@ -1,0 +1,2 @@
+export const pushReports = () => async () => {};
+export const pullReports = () => async () => {};

@@ -1,0 +1,38 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { stateErased } from "../actions";
+
+/** State that lasts for one run of the app. */
+const sessionSlice = createSlice({
+  name: "session",
+  initialState: { launchStatus: "loading", selectedProfileId: null, snackbarText: null },
+  reducers: {
+    launchStatusChanged: (state, { payload }) => {
+      state.launchStatus = payload;
+    },
+    profileSelected: (state, { payload }) => {
+      state.selectedProfileId = payload;
+    },
+    snackbarShown: (state, { payload }) => {
+      state.snackbarText = payload;
+    },
+    snackbarDismissed: (state) => {
+      state.snackbarText = null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(stateErased, (state) => {
+      state.selectedProfileId = null;
+      state.snackbarText = null;
+    }),
+  selectors: {
+    /** Returns "loading", "ready" or "failed". */
+    selectLaunchStatus: (state) => state.launchStatus,
+    selectSnackbarText: (state) => state.snackbarText,
+  },
+});
+
+export const { launchStatusChanged, profileSelected, snackbarShown, snackbarDismissed } =
+  sessionSlice.actions;
+export const { selectLaunchStatus, selectSnackbarText } = sessionSlice.selectors;
+export default sessionSlice.reducer;

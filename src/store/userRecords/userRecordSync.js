@@ -1,0 +1,2 @@
+export const pushUserRecords = () => async () => {};
+export const pullUserRecords = () => async () => {};
