@@ -1,0 +1,3 @@
+const ComingUpSection = () => null;
+
+export default ComingUpSection;

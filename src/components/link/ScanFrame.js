@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { useColors } from "../../hooks/useColors";
+
+const CORNERS =
+  "M2 22V12A10 10 0 0 1 12 2H22 M78 2H88A10 10 0 0 1 98 12V22 M98 78V88A10 10 0 0 1 88 98H78 M22 98H12A10 10 0 0 1 2 88V78";
+
+const ScanFrame = () => (
+  <View aria-hidden style={styles.frame}>
+    <Svg width="100%" height="100%" viewBox="0 0 100 100">
+      <Path
+        d={CORNERS}
+        fill="none"
+        stroke={useColors().onHeader}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+    </Svg>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { flexShrink: 1, width: 250, height: 250 },
+});
+
+export default ScanFrame;

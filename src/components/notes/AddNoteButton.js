@@ -1,0 +1,3 @@
+const AddNoteButton = () => null;
+
+export default AddNoteButton;

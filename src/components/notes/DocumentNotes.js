@@ -1,0 +1,3 @@
+const DocumentNotes = () => null;
+
+export default DocumentNotes;

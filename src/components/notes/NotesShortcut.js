@@ -1,0 +1,3 @@
+const NotesShortcut = () => null;
+
+export default NotesShortcut;

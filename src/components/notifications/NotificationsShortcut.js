@@ -1,0 +1,3 @@
+const NotificationsShortcut = () => null;
+
+export default NotificationsShortcut;

@@ -1,0 +1,3 @@
+const PersonalRecordShortcut = () => null;
+
+export default PersonalRecordShortcut;

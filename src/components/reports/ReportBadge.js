@@ -1,0 +1,3 @@
+const ReportBadge = () => null;
+
+export default ReportBadge;

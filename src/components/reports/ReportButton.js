@@ -1,0 +1,3 @@
+const ReportButton = () => null;
+
+export default ReportButton;

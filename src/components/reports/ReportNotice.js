@@ -1,0 +1,3 @@
+const ReportNotice = () => null;
+
+export default ReportNotice;

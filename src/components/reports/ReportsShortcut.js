@@ -1,0 +1,3 @@
+const ReportsShortcut = () => null;
+
+export default ReportsShortcut;

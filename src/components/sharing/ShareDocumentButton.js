@@ -1,0 +1,3 @@
+const ShareDocumentButton = () => null;
+
+export default ShareDocumentButton;

@@ -1,0 +1,3 @@
+const SummaryShortcut = () => null;
+
+export default SummaryShortcut;

@@ -1,0 +1,25 @@
+import { useEffect } from "react";
+import { useDispatch } from "react-redux";
+
+import { appLocked } from "../store/lock/lockSlice";
+import { shouldLockAfter } from "../utils/lockRules";
+import { useServices } from "./useServices";
+
+/** Locks the app when it returns after too long away. */
+export const useAutoLock = () => {
+  const dispatch = useDispatch();
+  const { appState } = useServices();
+
+  useEffect(() => {
+    let departureTime = appState.getStatus() === "active" ? null : Date.now();
+    return appState.onChange((status) => {
+      if (status !== "active") {
+        departureTime ??= Date.now();
+        return;
+      }
+      if (departureTime !== null && shouldLockAfter(Date.now() - departureTime))
+        dispatch(appLocked());
+      departureTime = null;
+    });
+  }, [appState, dispatch]);
+};

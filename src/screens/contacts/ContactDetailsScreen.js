@@ -1,0 +1,3 @@
+const ContactDetailsScreen = () => null;
+
+export default ContactDetailsScreen;

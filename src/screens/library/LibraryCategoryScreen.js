@@ -1,0 +1,3 @@
+const LibraryCategoryScreen = () => null;
+
+export default LibraryCategoryScreen;

@@ -1,0 +1,3 @@
+const TopicScreen = () => null;
+
+export default TopicScreen;

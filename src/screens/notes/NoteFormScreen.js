@@ -1,0 +1,3 @@
+const NoteFormScreen = () => null;
+
+export default NoteFormScreen;

@@ -1,0 +1,3 @@
+const NotesScreen = () => null;
+
+export default NotesScreen;

@@ -1,0 +1,3 @@
+const EntryFormScreen = () => null;
+
+export default EntryFormScreen;

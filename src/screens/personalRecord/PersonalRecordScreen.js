@@ -1,0 +1,3 @@
+const PersonalRecordScreen = () => null;
+
+export default PersonalRecordScreen;

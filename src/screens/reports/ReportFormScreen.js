@@ -1,0 +1,3 @@
+const ReportFormScreen = () => null;
+
+export default ReportFormScreen;

@@ -1,0 +1,3 @@
+const ReportsScreen = () => null;
+
+export default ReportsScreen;

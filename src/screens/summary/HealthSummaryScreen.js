@@ -1,0 +1,3 @@
+const HealthSummaryScreen = () => null;
+
+export default HealthSummaryScreen;

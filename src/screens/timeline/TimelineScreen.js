@@ -1,0 +1,3 @@
+const TimelineScreen = () => null;
+
+export default TimelineScreen;

@@ -1,0 +1,3 @@
+const TrendScreen = () => null;
+
+export default TrendScreen;
