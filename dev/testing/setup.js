@@ -1,0 +1,33 @@
+import { cleanup, configure } from "@testing-library/react-native";
+import { format } from "node:util";
+
+import { stopAllPhones } from "./phone";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The app runs in real time against a server, so updates arrive outside any act() scope.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A warning fails its test. A test that expects one replaces the spy's implementation.
+let warnings;
+beforeEach(() => {
+  warnings = [];
+  for (const level of ["warn", "error"]) {
+    jest.spyOn(console, level).mockImplementation((...parts) => warnings.push(format(...parts)));
+  }
+});
+
+afterEach(async () => {
+  cleanup();
+  await stopAllPhones();
+  jest.restoreAllMocks();
+  expect(warnings).toEqual([]);
+});
