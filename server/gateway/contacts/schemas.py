@@ -22,7 +22,7 @@ EMAIL_PATTERN = re.compile(
 
 
 def clean_input(value: str) -> str:
-    return INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", value)).strip(" \t\r\n")
+    return INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", value)).strip()
 
 
 def normalize_phone(value: str) -> str:
