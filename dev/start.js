@@ -4,11 +4,7 @@ const { parseArgs } = require("node:util");
 
 const concurrently = require("concurrently");
 
-const {
-  PYTHON,
-  ROOT_DIRECTORY,
-  createConfiguration,
-} = require("./launcher/configuration");
+const { PYTHON, ROOT_DIRECTORY, createConfiguration } = require("./launcher/configuration");
 const { checkPrerequisites } = require("./launcher/prerequisites");
 
 const prepareDatabase = ({ environment }, { reset }) => {
@@ -52,9 +48,7 @@ const runProcesses = ({ environment, ports, isLan }, options) => {
     {
       cwd: ROOT_DIRECTORY,
       prefixColors: "auto",
-      killOthersOn: options["backend-only"]
-        ? ["failure"]
-        : ["failure", "success"],
+      killOthersOn: options["backend-only"] ? ["failure"] : ["failure", "success"],
     },
   ).result;
 };

@@ -12,21 +12,14 @@ const getPorts = (offsetText) => {
     throw new Error(`DEV_PORT_OFFSET must be an integer, not "${offsetText}".`);
   }
   return Object.fromEntries(
-    Object.entries(devSettings.ports).map(([name, port]) => [
-      name,
-      port + offset,
-    ]),
+    Object.entries(devSettings.ports).map(([name, port]) => [name, port + offset]),
   );
 };
 
 const getDatabaseName = (databaseUrl) => {
-  const match = /^postgres(?:ql)?:\/\/[^/]*\/([\w-]+)(?:\?|$)/.exec(
-    databaseUrl,
-  );
+  const match = /^postgres(?:ql)?:\/\/[^/]*\/([\w-]+)(?:\?|$)/.exec(databaseUrl);
   if (!match) {
-    throw new Error(
-      `DATABASE_URL must name a database, as in ${DEFAULT_DATABASE_URL}.`,
-    );
+    throw new Error(`DATABASE_URL must name a database, as in ${DEFAULT_DATABASE_URL}.`);
   }
   return match[1];
 };

@@ -8,15 +8,11 @@ const INSTALL_COMMAND =
   "python3 -m venv server/.venv && server/.venv/bin/pip install --retries 1 -r server/requirements-dev.txt";
 
 const checkServerPackages = () => {
-  const { status } = spawnSync(
-    PYTHON,
-    ["-c", "import asyncpg, fastapi, uvicorn"],
-    { cwd: ROOT_DIRECTORY },
-  );
+  const { status } = spawnSync(PYTHON, ["-c", "import asyncpg, fastapi, uvicorn"], {
+    cwd: ROOT_DIRECTORY,
+  });
   if (status !== 0) {
-    throw new Error(
-      `The server's Python packages are missing. Run: ${INSTALL_COMMAND}`,
-    );
+    throw new Error(`The server's Python packages are missing. Run: ${INSTALL_COMMAND}`);
   }
 };
 

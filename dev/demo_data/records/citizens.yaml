@@ -10,42 +10,17 @@
     childCitizenIds: [c-nikola, c-elena]
     clinicalSummary:
       allergies:
-        - {
-            name: Penicillin,
-            detail: Hives and facial swelling,
-            status: active,
-          }
+        - { name: Penicillin, detail: Hives and facial swelling, status: active }
       conditions:
         - { name: Hypothyroidism, code: E03.9, status: active }
         - { name: Migraine without aura, code: G43.0, status: active }
         - { name: Iron deficiency anaemia, code: D50.9, status: active }
-        - {
-            name: Gallstones,
-            detail: Gallbladder removed,
-            code: K80.2,
-            status: resolved,
-          }
+        - { name: Gallstones, detail: Gallbladder removed, code: K80.2, status: resolved }
       medications:
-        - {
-            name: Levothyroxine 75 mcg,
-            detail: 1 tablet before breakfast,
-            status: active,
-          }
-        - {
-            name: Ferrous sulfate 80 mg,
-            detail: 1 tablet at lunchtime,
-            status: active,
-          }
-        - {
-            name: Erenumab 70 mg,
-            detail: 1 injection every 4 weeks,
-            status: active,
-          }
-        - {
-            name: Sumatriptan 50 mg,
-            detail: 1 tablet when a migraine starts,
-            status: active,
-          }
+        - { name: Levothyroxine 75 mcg, detail: 1 tablet before breakfast, status: active }
+        - { name: Ferrous sulfate 80 mg, detail: 1 tablet at lunchtime, status: active }
+        - { name: Erenumab 70 mg, detail: 1 injection every 4 weeks, status: active }
+        - { name: Sumatriptan 50 mg, detail: 1 tablet when a migraine starts, status: active }
 
 - enrolment:
     citizenId: c-nikola
@@ -60,16 +35,8 @@
         - { name: Allergic asthma, code: J45.0, status: active }
         - { name: Hay fever, code: J30.1, status: active }
       medications:
-        - {
-            name: Fluticasone 50 mcg inhaler,
-            detail: 1 puff twice a day,
-            status: active,
-          }
-        - {
-            name: Salbutamol 100 mcg inhaler,
-            detail: 2 puffs when needed,
-            status: active,
-          }
+        - { name: Fluticasone 50 mcg inhaler, detail: 1 puff twice a day, status: active }
+        - { name: Salbutamol 100 mcg inhaler, detail: 2 puffs when needed, status: active }
 
 - enrolment:
     citizenId: c-elena
@@ -99,30 +66,17 @@
           }
         - { name: Артериална хипертония, code: I10, status: active }
         - { name: Захарен диабет тип 2, code: E11.9, status: active }
-        - {
-            name: Хронично бъбречно заболяване,
-            detail: Стадий 3а,
-            code: N18.3,
-            status: active,
-          }
+        - { name: Хронично бъбречно заболяване, detail: Стадий 3а, code: N18.3, status: active }
         - { name: Подагра, code: M10.0, status: active }
         - { name: Увеличена простата, code: N40, status: active }
       medications:
         - { name: Апиксабан 5 mg, detail: Сутрин и вечер, status: active }
-        - {
-            name: Сакубитрил/валсартан 49/51 mg,
-            detail: Сутрин и вечер,
-            status: active,
-          }
+        - { name: Сакубитрил/валсартан 49/51 mg, detail: Сутрин и вечер, status: active }
         - { name: Бизопролол 5 mg, detail: Сутрин, status: active }
         - { name: Еплеренон 25 mg, detail: На обяд, status: active }
         - { name: Тораземид 10 mg, detail: Сутрин, status: active }
         - { name: Дапаглифлозин 10 mg, detail: Сутрин, status: active }
-        - {
-            name: Метформин 500 mg,
-            detail: Сутрин и вечер с храна,
-            status: active,
-          }
+        - { name: Метформин 500 mg, detail: Сутрин и вечер с храна, status: active }
         - { name: Аторвастатин 40 mg, detail: Вечер, status: active }
         - { name: Езетимиб 10 mg, detail: Вечер, status: active }
         - { name: Алопуринол 100 mg, detail: След обяд, status: active }

@@ -86,8 +86,7 @@ documents:
     vaccine: MMR vaccine
     targetDisease: Measles, mumps and rubella
     doseNumber: 2
-    extraFields:
-      [{ label: Source, value: Copied from a paper vaccination card }]
+    extraFields: [{ label: Source, value: Copied from a paper vaccination card }]
 
   - id: doc-maria-surgery
     type: hospitalStay
@@ -216,14 +215,6 @@ documents:
     condition: Pregnancy
     startDate: !date -4y
     activities:
-      - {
-          name: Antenatal visit,
-          frequency: Every month,
-          lastPerformedDate: !date -3y-5m-8d,
-        }
-      - {
-          name: Ultrasound scan,
-          frequency: Every trimester,
-          lastPerformedDate: !date -3y-7m,
-        }
+      - { name: Antenatal visit, frequency: Every month, lastPerformedDate: !date -3y-5m-8d }
+      - { name: Ultrasound scan, frequency: Every trimester, lastPerformedDate: !date -3y-7m }
     relatedDocumentIds: [doc-maria-birth-2]

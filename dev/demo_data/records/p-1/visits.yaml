@@ -122,8 +122,7 @@ documents:
     findings: Temperature 38.6 °C. Swollen tonsils with white patches. Tender neck glands.
     procedures: [Throat swab]
     treatment: Amoxicillin was cancelled because of a penicillin allergy and replaced with azithromycin.
-    relatedDocumentIds:
-      [doc-maria-throat-swab, doc-maria-amoxicillin, doc-maria-azithromycin]
+    relatedDocumentIds: [doc-maria-throat-swab, doc-maria-amoxicillin, doc-maria-azithromycin]
   - id: doc-maria-amoxicillin
     type: prescription
     title: Amoxicillin

@@ -3,11 +3,7 @@ aliases:
   - &paediatrician [Dr Milena Stoeva, Linden Family Practice]
   - &specialist [Dr Boris Nedev, Northgate Children's Clinic]
   - &asthma { J45.0: Allergic asthma }
-  - &vaccination {
-      type: vaccination,
-      status: completed,
-      issuer: *paediatrician,
-    }
+  - &vaccination { type: vaccination, status: completed, issuer: *paediatrician }
   - &mmr
     <<: *vaccination
     title: Measles, mumps and rubella vaccination
@@ -28,8 +24,7 @@ documents:
     findings: Clear chest. FEV1 is 94% of the predicted value. Good inhaler technique.
     procedures: [Spirometry, Inhaler technique check]
     treatment: Continue fluticasone. Take salbutamol 15 minutes before sport.
-    relatedDocumentIds:
-      [doc-nikola-referral, doc-nikola-inhalers, doc-nikola-asthma-plan]
+    relatedDocumentIds: [doc-nikola-referral, doc-nikola-inhalers, doc-nikola-asthma-plan]
   - id: doc-nikola-inhalers
     type: prescription
     title: Asthma inhalers
@@ -98,13 +93,7 @@ documents:
     issuer: *specialist
     diagnoses: *asthma
     committee: Paediatric advisory committee
-    extraFields:
-      [
-        {
-          label: Please bring,
-          value: The asthma care plan and the latest spirometry,
-        },
-      ]
+    extraFields: [{ label: Please bring, value: The asthma care plan and the latest spirometry }]
     relatedDocumentIds: [doc-nikola-asthma-plan]
   - id: doc-nikola-asthma-stay
     type: hospitalStay
@@ -166,20 +155,8 @@ labPanels:
     diagnoses: *asthma
     analytes:
       - { name: Total IgE, unit: kU/L, refHigh: 90, loincCode: 19113-0 }
-      - {
-          name: Timothy grass IgE,
-          unit: kU/L,
-          refHigh: 0.35,
-          labFlag: high,
-          loincCode: 6265-3,
-        }
-      - {
-          name: House dust mite IgE,
-          unit: kU/L,
-          refHigh: 0.35,
-          labFlag: high,
-          loincCode: 6096-2,
-        }
+      - { name: Timothy grass IgE, unit: kU/L, refHigh: 0.35, labFlag: high, loincCode: 6265-3 }
+      - { name: House dust mite IgE, unit: kU/L, refHigh: 0.35, labFlag: high, loincCode: 6096-2 }
       - { name: Cat dander IgE, unit: kU/L, refHigh: 0.35, loincCode: 6833-8 }
     results:
       - {
@@ -187,8 +164,4 @@ labPanels:
           sampledAt: !time -1y-11m-5d 07:00,
           values: [284, 12.6, 4.1, "<0.1"],
         }
-      - {
-          id: doc-nikola-allergy-2,
-          sampledAt: !time -9d 07:10,
-          values: [231, 14.2, 3.3, "<0.1"],
-        }
+      - { id: doc-nikola-allergy-2, sampledAt: !time -9d 07:10, values: [231, 14.2, 3.3, "<0.1"] }

@@ -101,18 +101,8 @@ documents:
     doseNumber: 1
     batchNumber: MR6318
     certificateQr: !certificate elena-mmr
-  - {
-      <<: *six_in_one,
-      id: doc-elena-six-in-one-1,
-      issuedAt: !time -3y-3m 08:00,
-      doseNumber: 1,
-    }
-  - {
-      <<: *six_in_one,
-      id: doc-elena-six-in-one-2,
-      issuedAt: !time -3y-2m 08:10,
-      doseNumber: 2,
-    }
+  - { <<: *six_in_one, id: doc-elena-six-in-one-1, issuedAt: !time -3y-3m 08:00, doseNumber: 1 }
+  - { <<: *six_in_one, id: doc-elena-six-in-one-2, issuedAt: !time -3y-2m 08:10, doseNumber: 2 }
   - <<: *six_in_one
     id: doc-elena-six-in-one-3
     issuedAt: !time -3y-1m 08:05
@@ -123,30 +113,8 @@ labPanels:
   - title: Full blood count
     issuer: [Lab 3, City Lab]
     analytes:
-      - {
-          name: Hemoglobin,
-          unit: g/L,
-          refLow: 110,
-          refHigh: 140,
-          loincCode: 718-7,
-        }
-      - {
-          name: White blood cells,
-          unit: 10⁹/L,
-          refLow: 5,
-          refHigh: 15,
-          loincCode: 6690-2,
-        }
-      - {
-          name: Platelets,
-          unit: 10⁹/L,
-          refLow: 200,
-          refHigh: 450,
-          loincCode: 777-3,
-        }
+      - { name: Hemoglobin, unit: g/L, refLow: 110, refHigh: 140, loincCode: 718-7 }
+      - { name: White blood cells, unit: 10⁹/L, refLow: 5, refHigh: 15, loincCode: 6690-2 }
+      - { name: Platelets, unit: 10⁹/L, refLow: 200, refHigh: 450, loincCode: 777-3 }
     results:
-      - {
-          id: doc-elena-blood-count,
-          sampledAt: !time -5m+2d 06:50,
-          values: [122, 8.4, 318],
-        }
+      - { id: doc-elena-blood-count, sampledAt: !time -5m+2d 06:50, values: [122, 8.4, 318] }

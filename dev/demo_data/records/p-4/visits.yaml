@@ -3,10 +3,7 @@ aliases:
   - &gp [Д-р Румяна Василева, Амбулатория „Липа“]
   - &cardiologist [Д-р Пламен Костов, Медицински център „Крайречен“]
   - &ophthalmologist [Д-р Невена Райкова, Очна клиника „Кръгозор“]
-  - &heart {
-      I50.0: Сърдечна недостатъчност,
-      I48.2: Постоянно предсърдно мъждене,
-    }
+  - &heart { I50.0: Сърдечна недостатъчност, I48.2: Постоянно предсърдно мъждене }
   - &cataract { H25.1: Старческа катаракта }
   - &knee { M17.1: Артроза на коляното }
   - &tablets { quantity: 30, quantityUnit: таблетки, dispensed: true }
@@ -43,39 +40,18 @@ documents:
           quantity: 56,
         }
       - { <<: *tablets, medicineName: Бизопролол 5 mg, dose: 1 таблетка сутрин }
-      - {
-          <<: *tablets,
-          medicineName: Еплеренон 25 mg,
-          dose: 1 таблетка на обяд,
-        }
+      - { <<: *tablets, medicineName: Еплеренон 25 mg, dose: 1 таблетка на обяд }
       - { <<: *tablets, medicineName: Тораземид 10 mg, dose: 1 таблетка сутрин }
-      - {
-          <<: *tablets,
-          medicineName: Дапаглифлозин 10 mg,
-          dose: 1 таблетка сутрин,
-        }
+      - { <<: *tablets, medicineName: Дапаглифлозин 10 mg, dose: 1 таблетка сутрин }
       - {
           <<: *tablets,
           medicineName: Метформин 500 mg,
           dose: По 1 таблетка сутрин и вечер с храна,
           quantity: 60,
         }
-      - {
-          <<: *tablets,
-          medicineName: Аторвастатин 40 mg,
-          dose: 1 таблетка вечер,
-        }
-      - {
-          <<: *tablets,
-          medicineName: Езетимиб 10 mg,
-          dose: 1 таблетка вечер,
-          dispensed: false,
-        }
-      - {
-          <<: *tablets,
-          medicineName: Алопуринол 100 mg,
-          dose: 1 таблетка след обяд,
-        }
+      - { <<: *tablets, medicineName: Аторвастатин 40 mg, dose: 1 таблетка вечер }
+      - { <<: *tablets, medicineName: Езетимиб 10 mg, dose: 1 таблетка вечер, dispensed: false }
+      - { <<: *tablets, medicineName: Алопуринол 100 mg, dose: 1 таблетка след обяд }
       - {
           <<: *tablets,
           medicineName: Тамсулозин 0.4 mg,
@@ -83,11 +59,7 @@ documents:
           quantityUnit: капсули,
           dispensed: false,
         }
-      - {
-          <<: *tablets,
-          medicineName: Пантопразол 20 mg,
-          dose: 1 таблетка преди закуска,
-        }
+      - { <<: *tablets, medicineName: Пантопразол 20 mg, dose: 1 таблетка преди закуска }
     relatedDocumentIds: [doc-stoyan-heart-protocol, doc-stoyan-heart-plan]
   - id: doc-stoyan-gout-prescription
     type: prescription
@@ -119,16 +91,14 @@ documents:
     procedures: [Електрокардиограма, Ехокардиография]
     treatment: Лечението остава същото. Да се тегли всяка сутрин и да ограничи солта.
     extraFields: [{ label: Тегло (kg), value: 86.5 }]
-    relatedDocumentIds:
-      [doc-stoyan-kidneys-6, doc-stoyan-heart-plan, doc-stoyan-protocol-renewal]
+    relatedDocumentIds: [doc-stoyan-kidneys-6, doc-stoyan-heart-plan, doc-stoyan-protocol-renewal]
   - id: doc-stoyan-diabetes-exam
     type: examination
     title: Преглед при ендокринолог
     status: completed
     issuedAt: !time -2m-20d 11:15
     issuer: [Д-р Силвия Манева, Медицински център „Крайречен“]
-    diagnoses:
-      { E11.9: Захарен диабет тип 2, N18.3: Хронично бъбречно заболяване }
+    diagnoses: { E11.9: Захарен диабет тип 2, N18.3: Хронично бъбречно заболяване }
     specialty: Ендокринология
     reason: Проследяване на диабета.
     findings: Добър контрол на кръвната захар. Запазена чувствителност на стъпалата, без рани.
@@ -167,8 +137,7 @@ documents:
     diagnoses: *knee
     category: Образно изследване
     reason: Болка в дясното коляно при ходене.
-    extraFields:
-      [{ label: Причина за отказа, value: Първо е нужна рентгенография }]
+    extraFields: [{ label: Причина за отказа, value: Първо е нужна рентгенография }]
   - id: doc-stoyan-physiotherapy-referral
     type: referral
     title: Направление за физиотерапия
