@@ -1,0 +1,38 @@
+import { MEASUREMENT_PRESETS } from "../constant/personalEntries";
+import { normalizeSearchText } from "./text";
+
+const STORED_NUMBERS_PATTERN = /^-?\d+(\.\d+)?(\/\d+(\.\d+)?)?$/;
+
+/** Returns the preset of a measurement, or undefined for a free-form one. */
+export const getMeasurementPreset = ({ label, unit }) => {
+  const preset = MEASUREMENT_PRESETS[label];
+  return Object.keys(preset?.ranges ?? {}).includes(unit) ? preset : undefined;
+};
+
+/** Measurements with the same key form one history. */
+export const getSeriesKey = ({ label, unit }) =>
+  JSON.stringify([normalizeSearchText(label), unit ?? ""]);
+
+/** Returns one array of measurements for each series, in the order of `measurements`. */
+export const groupBySeries = (measurements) => {
+  const seriesByKey = {};
+  for (const entry of measurements) (seriesByKey[getSeriesKey(entry)] ??= []).push(entry);
+  return Object.values(seriesByKey);
+};
+
+/** Returns the numbers of a stored value: one, two for "118/76", or none for text. */
+export const getMeasurementNumbers = ({ value }) =>
+  STORED_NUMBERS_PATTERN.test(value) ? value.split("/").map(Number) : [];
+
+export const getMeasurementName = (measurement, { t }) =>
+  getMeasurementPreset(measurement)
+    ? t(`personalRecord.presets.${measurement.label}`)
+    : measurement.label;
+
+export const getMeasurementUnit = (measurement, { t }) =>
+  getMeasurementPreset(measurement)
+    ? t(`personalRecord.units.${measurement.unit}`)
+    : (measurement.unit ?? "");
+
+export const formatMeasurementValue = (measurement, { formatNumber }) =>
+  getMeasurementNumbers(measurement).map(formatNumber).join("/") || measurement.value;
