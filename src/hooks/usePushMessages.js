@@ -1,1 +1,33 @@
-export const usePushMessages = () => {};
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { selectLink } from "../store/link/linkSlice";
+import { synchronize } from "../store/sync/synchronize";
+import { useNotificationPresses } from "./useNotificationPresses";
+import { useServices } from "./useServices";
+
+/** Syncs on each message from the gateway, and opens a notification that the user presses. */
+export const usePushMessages = () => {
+  const dispatch = useDispatch();
+  const { push, appState, network } = useServices();
+  const { deviceId } = useSelector(selectLink);
+  useNotificationPresses();
+
+  useEffect(() => {
+    // Also on "unauthorized": the sync's own response decides whether the phone is erased.
+    const connect = () => push.onMessage(() => dispatch(synchronize()));
+    let disconnect = connect();
+    // A suspension or a change of network can break the socket without closing it.
+    const reconnect = () => {
+      disconnect();
+      disconnect = connect();
+    };
+    const stopAppState = appState.onChange((status) => status === "active" && reconnect());
+    const stopNetwork = network.onChange(reconnect);
+    return () => {
+      stopAppState();
+      stopNetwork();
+      disconnect();
+    };
+  }, [push, appState, network, dispatch, deviceId]);
+};
