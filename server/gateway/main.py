@@ -24,6 +24,7 @@ from gateway.schemas import ErrorResponse
 from gateway.settings import Settings, load_settings
 from gateway.updates.router import router as updates_router
 from gateway.user_records.router import router as user_records_router
+from gateway.web.error_pages import handle_not_found
 from gateway.web.router import router as web_router
 
 ROUTERS = [
@@ -59,6 +60,7 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
+    app.add_exception_handler(404, handle_not_found)
     return app
 
 

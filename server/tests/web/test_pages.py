@@ -118,6 +118,12 @@ async def test_unusual_url_gets_its_status(signed_in_browser, path, expected):
     assert (await signed_in_browser.get(path)).status_code == expected
 
 
+async def test_unknown_path_gets_a_page_in_a_browser(browser):
+    response = await browser.get("/missing", headers={"Accept": "text/html"})
+
+    assert (response.status_code, get_heading(response)) == (404, "This page does not exist")
+
+
 async def test_database_outage_gets_a_page(build_app):
     app = build_app(database_url=f"postgresql://127.0.0.1:{find_free_port()}/anamna")
 

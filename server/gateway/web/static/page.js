@@ -6,9 +6,7 @@ const enablePasswordToggle = (button) => {
   button.addEventListener("click", () => {
     const isMasked = input.type === "password";
     input.type = isMasked ? "text" : "password";
-    button.textContent = isMasked
-      ? button.dataset.hideLabel
-      : button.dataset.showLabel;
+    button.textContent = isMasked ? button.dataset.hideLabel : button.dataset.showLabel;
   });
 };
 
@@ -27,10 +25,7 @@ const preventDoubleSubmit = (form) => {
 
 // Takes the citizen's name and phones off an unattended screen when the session ends.
 const scheduleIdleRedirect = (timeoutSeconds) => {
-  setTimeout(
-    () => location.replace("/sign-in?notice=session_ended"),
-    timeoutSeconds * 1000,
-  );
+  setTimeout(() => location.replace("/sign-in?notice=session_ended"), timeoutSeconds * 1000);
 };
 
 document.querySelectorAll("[data-show-label]").forEach(enablePasswordToggle);

@@ -25,7 +25,7 @@
 {% endmacro %}
 
 {# A labelled input that shows the error if it is in `error_codes`. Other keywords are attributes. #}
-{% macro field(name, label, error_codes, hint=None) %}
+{% macro field(name, label, error_codes=[], hint=None) %}
 {% set has_error = error_code in error_codes %}
 <div class="field">
   <label for="{{ name }}">{{ label }}</label>
@@ -66,3 +66,8 @@
   </p>
 </div>
 {% endmacro %}
+
+{% macro email_address() %}
+{% set local_part, _, domain = email.rpartition("@") %}
+<strong>{{ local_part }}<wbr />@{{ domain }}</strong>
+{%- endmacro %}

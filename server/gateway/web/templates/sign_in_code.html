@@ -5,7 +5,7 @@
 <div class="card narrow">
   {{ ui.emblem("mail") }}
   <h1>{{ text.code.title }}</h1>
-  <p>{{ text.code.introduction }} <strong>{{ email }}</strong></p>
+  <p>{{ text.code.introduction }} {{ ui.email_address() }}</p>
   {{ ui.banner(text.code.notices) }}
   <form class="stack" method="post" action="/sign-in/code" novalidate>
     {{ ui.csrf_field() }}
