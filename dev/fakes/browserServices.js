@@ -1,4 +1,5 @@
 import { Dimensions, Linking } from "react-native";
+import { enableScreens } from "react-native-screens";
 
 import { appState } from "../../src/services/device/appState";
 import { cipher } from "../../src/services/device/cipher";
@@ -37,6 +38,8 @@ const network = {
 
 /** The real services where a browser can run them, and fakes for the rest. */
 export const createBrowserServices = (config) => {
+  // On by default on a phone: inactive tabs leave the view tree.
+  enableScreens();
   applyFontScale();
   Dimensions.addEventListener("change", applyFontScale);
   const gateway = createGatewayClient(config);

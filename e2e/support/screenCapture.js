@@ -2,6 +2,8 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 const MAX_PAGE_HEIGHT = 4_000;
+// Lets a list render its first batch of rows.
+const RENDER_DELAY_MS = 300;
 // These rules are about the structure of a web document, which a phone screen does not have.
 const DOCUMENT_RULES = ["region", "landmark-one-main", "page-has-heading-one"];
 
@@ -51,7 +53,7 @@ export const createScreenCapture =
   async (name, { isWholePage = false } = {}) => {
     const viewport = page.viewportSize();
     const prepare = async () => {
-      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await page.waitForTimeout(RENDER_DELAY_MS);
       if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
     };
 

@@ -26,7 +26,11 @@ const LockGate = ({ children }) => {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+      <View
+        aria-hidden={isLocked}
+        inert={isLocked}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
         <Portal.Host>
           {children}
           <AppSnackbar />
