@@ -6,9 +6,10 @@ import { SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
 
 /** A page with no header, which also works outside the navigator. */
-const PlainLayout = ({ children }) => (
+const PlainLayout = ({ backdrop, children }) => (
   <SafeAreaView style={[styles.fill, { backgroundColor: useColors().background }]}>
     <StatusBar style="auto" />
+    {backdrop}
     <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
   </SafeAreaView>
 );

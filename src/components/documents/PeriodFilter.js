@@ -59,7 +59,7 @@ const PeriodFilter = ({ period, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  fields: { alignItems: "flex-start", paddingBottom: SPACING.sm },
+  fields: { alignItems: "flex-start", rowGap: SPACING.md, paddingBottom: SPACING.sm },
   field: { flexGrow: 1, flexBasis: 200 },
 });
 

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -12,6 +13,7 @@ import LinkSteps from "../../components/link/LinkSteps";
 import WelcomeIllustration from "../../components/link/WelcomeIllustration";
 import { ROUTES } from "../../constant/routes";
 import { SPACING } from "../../constant/theme";
+import { useColors } from "../../hooks/useColors";
 import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
 import { LANGUAGE_NAMES } from "../../i18n/locale";
@@ -22,11 +24,16 @@ const MIN_ILLUSTRATED_HEIGHT = 780;
 const WelcomeScreen = ({ navigation }) => {
   const { t, language } = useLocale();
   const { height, isCompact } = useLayout();
+  const { background, infoTint } = useColors();
   const wasRevoked = useSelector(selectWasRevoked);
   const hasIllustration = !wasRevoked && !isCompact && height >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
-    <PlainLayout>
+    <PlainLayout
+      backdrop={
+        <LinearGradient colors={[background, infoTint, background]} style={styles.backdrop} />
+      }
+    >
       <WrapRow isSpread>
         <View style={styles.brand}>
           <Logo size={36} />
@@ -71,6 +78,7 @@ const WelcomeScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
+  backdrop: { position: "absolute", top: 0, left: 0, right: 0, height: "55%" },
   brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });
 

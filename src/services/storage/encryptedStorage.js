@@ -65,6 +65,10 @@ export const createEncryptedStorage = ({ keychain, asyncStorage, files, cipher }
     readSecret: enqueue((name) => keychain.get(name)),
     writeSecret: enqueue((name, value) => keychain.set(name, value)),
 
+    hasProfileFile: enqueue(async (profileId, name) =>
+      (await files.list()).includes(await getFileName(profileId, name)),
+    ),
+
     /** Returns the file's bytes, or null if it is missing or corrupt. */
     readProfileFile: enqueue(async (profileId, name) => {
       const ciphertext = await files.read(await getFileName(profileId, name));
