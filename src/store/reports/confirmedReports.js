@@ -1,3 +1,7 @@
-const NO_IDS = new Set();
+import { createSelector } from "@reduxjs/toolkit";
 
-export const selectConfirmedDocumentIds = () => NO_IDS;
+/** Returns the Set of documents whose care, by a confirmed report, did not take place. */
+export const selectConfirmedDocumentIds = createSelector(
+  (state) => state.reports.confirmedDocumentIds,
+  (ids) => new Set(ids),
+);

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ROUTES } from "../../constant/routes";
+import { SPACING } from "../../constant/theme";
+import { useLocale } from "../../hooks/useLocale";
+import { useProfile } from "../../hooks/useProfile";
+import { describeRejection, formatSnapshotDate } from "../../utils/reports";
+import { joinParts } from "../../utils/text";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import IconText from "../common/IconText";
+import WrapRow from "../common/WrapRow";
+import ReportedDocumentRow from "./ReportedDocumentRow";
+import ReportStatusBadge from "./ReportStatusBadge";
+
+/** A card that opens the report's history, or the form of a draft. */
+const ReportRow = ({ report }) => {
+  const { id, profileId, documentId, documentSnapshot, status, errorCode, createdAt } = report;
+  const locale = useLocale();
+  const { t, formatDate } = locale;
+  const navigation = useNavigation();
+  const profile = useProfile(profileId);
+
+  const handlePress = () =>
+    status === "draft"
+      ? navigation.navigate(ROUTES.reportForm, { profileId, documentId })
+      : navigation.navigate(ROUTES.report, { reportId: id });
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <ReportedDocumentRow
+        snapshot={documentSnapshot}
+        subtitle={joinParts(profile?.displayName, formatSnapshotDate(documentSnapshot, locale))}
+        onPress={handlePress}
+      >
+        <View style={styles.state}>
+          <WrapRow>
+            <ReportStatusBadge status={status} />
+            {status !== "draft" && status !== "queued" && (
+              <AppText variant="caption" color="secondaryText">
+                {t("reports.list.sentOn", { date: formatDate(createdAt) })}
+              </AppText>
+            )}
+          </WrapRow>
+          {status === "queued" && (
+            <AppText variant="secondary" color="secondaryText">
+              {t("reports.list.queued")}
+            </AppText>
+          )}
+          {errorCode && (
+            <IconText
+              icon="alert-circle-outline"
+              color="danger"
+              text={`${t("reports.notSent")}. ${describeRejection(errorCode, t)}`}
+            />
+          )}
+        </View>
+      </ReportedDocumentRow>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm },
+  state: { gap: 6, marginTop: 6 },
+});
+
+export default memo(ReportRow);
