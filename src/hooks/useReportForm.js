@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { MAX_COMMENT_LENGTH } from "../constant/reportStatuses";
 import { ROUTES } from "../constant/routes";
 import { createId } from "../services/ids";
+import { offerNotificationPermission } from "../store/notifications/notificationPermission";
 import { selectDraft } from "../store/reports/reportSelectors";
 import { draftDeleted, draftSaved, reportQueued } from "../store/reports/reportsSlice";
 import { saveChange } from "../store/saveChange";
@@ -56,6 +57,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
     navigation.popTo(ROUTES.reports);
     dispatch(snackbarShown(t("reports.form.saved")));
     dispatch(synchronize());
+    dispatch(offerNotificationPermission());
   });
 
   const deleteDraft = async () => {
