@@ -20,7 +20,6 @@ test("links the app from the site's QR code, then disconnects it", async ({ app,
   await page.getByRole("link", { name: "Disconnect" }).click();
   await page.getByRole("button", { name: "Disconnect" }).click();
   await expect(page.getByText("The phone was disconnected.")).toBeVisible();
-  await app.page.reload();
 
   await expect(app.getText("This device was disconnected")).toBeVisible();
   await page.close();
