@@ -21,7 +21,8 @@ from gateway.errors import InvalidRequestError
 from gateway.schemas import FieldError
 
 CHUNK_BYTE_COUNT = 1024 * 1024
-MAX_STEM_LENGTH = 100
+# The phone saves the file under its name, and file systems allow 255 bytes.
+MAX_STEM_BYTE_COUNT = 200
 DEFAULT_STEM = "attachment"
 # Control characters, direction overrides (which can disguise an extension) and lone surrogates.
 UNPRINTABLE_CATEGORIES = {"Cc", "Cf", "Cs"}
@@ -67,7 +68,8 @@ def build_file_name(uploaded_name: str, file_format: FileFormat) -> str:
         for character in unicodedata.normalize("NFC", PureWindowsPath(uploaded_name).name)
         if unicodedata.category(character) not in UNPRINTABLE_CATEGORIES
     )
-    stem = KNOWN_EXTENSION.sub("", printable_name.strip())[:MAX_STEM_LENGTH].strip(". ")
+    stem = KNOWN_EXTENSION.sub("", printable_name.strip())
+    stem = stem.encode()[:MAX_STEM_BYTE_COUNT].decode(errors="ignore").strip(". ")
     return (stem or DEFAULT_STEM) + file_format.extension
 
 

@@ -112,7 +112,7 @@ async def test_content_decides_type(upload, content, content_type):
         ("letter.png", "letter.pdf"),
         ("letter\u202e.exe", "letter.exe.pdf"),
         ("..", "attachment.pdf"),
-        ("x" * 500, "x" * 100 + ".pdf"),
+        ("信" * 100, "信" * 66 + ".pdf"),
     ],
 )
 async def test_file_name_is_normalized(upload, uploaded_name, expected_name):
