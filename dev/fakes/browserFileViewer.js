@@ -1,1 +1,9 @@
-export const browserFileViewer = {};
+/** Hands the file to the browser as a download, in place of the phone's viewer. */
+export const browserFileViewer = {
+  openFile: async ({ fileName, contentType, bytes }) => {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
+    link.download = fileName;
+    link.click();
+  },
+};
