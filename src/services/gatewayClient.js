@@ -1,6 +1,6 @@
 import axios from "axios";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** `code` is the gateway's error code, or "unreachable" if the gateway itself did not answer. */
 export class GatewayError extends Error {

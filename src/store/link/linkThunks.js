@@ -19,6 +19,7 @@ const eraseDevice =
         await storage.erase();
         await temporaryFiles.clear();
         persistence.start(getState(), {});
+        await persistence.flush();
         dispatch(launchStatusChanged("ready"));
       } catch {
         dispatch(launchStatusChanged("failed"));
