@@ -22,7 +22,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(["server/", "dist/", "android/", "ios/", "**/.expo/", "**/*.d.ts"]),
+  globalIgnores(["**/.venv/", "dist/", "android/", "ios/", "**/.expo/", "**/*.d.ts"]),
   expoConfig,
   {
     rules: {
@@ -43,9 +43,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "dev/**", "e2e/**", "benchmarks/**", "plugins/**", ...TEST_FILES],
+    files: [
+      "*.config.js",
+      "dev/**",
+      "e2e/**",
+      "benchmarks/**",
+      "plugins/**",
+      "scripts/**",
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: globals.node },
   },
-  { files: ["dev/fake_record_system/static/**"], languageOptions: { globals: globals.browser } },
+  { files: ["**/static/**"], languageOptions: { globals: globals.browser } },
   { files: ["dev/testing/**", ...TEST_FILES], languageOptions: { globals: globals.jest } },
 ]);

@@ -28,7 +28,7 @@ const prepareDatabase = ({ environment }, { reset }) => {
 
 const runProcesses = ({ environment, ports, isLan }, options) => {
   const loadDemoData = `${PYTHON} -m dev.demo_data`;
-  const startMetro = `node_modules/.bin/expo start dev --port ${ports.app} ${isLan ? "--lan" : "--localhost"}`;
+  const startMetro = `node_modules/.bin/expo start dev --dev-client --port ${ports.app} ${isLan ? "--lan" : "--localhost"}`;
   const commands = [
     { name: "gateway", command: `exec ${PYTHON} -m dev.backend.gateway` },
     { name: "worker", command: `exec ${PYTHON} -m dev.backend.worker` },

@@ -1,5 +1,7 @@
 import { cleanup, configure } from "@testing-library/react-native";
 import { format } from "node:util";
+import { Platform } from "react-native";
+import { version as reactNativeVersion } from "react-native/package.json";
 
 import { stopAllPhones } from "./phone";
 
@@ -8,6 +10,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+// The preset reports version 1000.0, for which React Navigation loads a deprecated module.
+const [major, minor] = reactNativeVersion.split(".").map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 configure({ asyncUtilTimeout: 20_000 });
 

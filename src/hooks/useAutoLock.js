@@ -22,4 +22,7 @@ export const useAutoLock = () => {
       departureTime = null;
     });
   }, [appState, dispatch]);
+
+  // Android can destroy the activity and keep the process, and with it an unlocked store.
+  useEffect(() => () => void dispatch(appLocked()), [dispatch]);
 };

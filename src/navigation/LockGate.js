@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSelector } from "react-redux";
 
 import AppSnackbar from "../components/common/AppSnackbar";
+import InertView from "../components/common/InertView";
 import PrivacyOverlay from "../components/lock/PrivacyOverlay";
 import { useAppStatus } from "../hooks/useAppStatus";
 import { useAutoLock } from "../hooks/useAutoLock";
@@ -11,12 +12,14 @@ import { useServices } from "../hooks/useServices";
 import LockScreen from "../screens/lock/LockScreen";
 import { selectIsLinked } from "../store/link/linkSlice";
 import { selectIsLocked } from "../store/lock/lockSlice";
+import { selectIsDialogOpen } from "../store/session/sessionSlice";
 
 /** Hides `children`, their dialogs included, while the app is locked or out of view. */
 const LockGate = ({ children }) => {
   const { screenPrivacy } = useServices();
   const isLinked = useSelector(selectIsLinked);
   const isLocked = useSelector(selectIsLocked);
+  const isDialogOpen = useSelector(selectIsDialogOpen);
   const isActive = useAppStatus() === "active";
   useAutoLock();
 
@@ -26,16 +29,18 @@ const LockGate = ({ children }) => {
 
   return (
     <>
-      <View
-        aria-hidden={isLocked}
-        inert={isLocked}
+      <InertView
+        isInert={isLocked}
+
         style={[styles.content, isLocked && styles.hidden]}
       >
         <Portal.Host>
-          {children}
+          <InertView isInert={isDialogOpen} style={styles.content}>
+            {children}
+          </InertView>
           <AppSnackbar />
         </Portal.Host>
-      </View>
+      </InertView>
       {isLocked && <LockScreen />}
       {isLinked && !isActive && <PrivacyOverlay />}
     </>

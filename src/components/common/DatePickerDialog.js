@@ -11,17 +11,15 @@ const DatePickerDialog = ({ title, mode, initialDate, maximumDate, onConfirm, on
   const { t, language } = useLocale();
   const { DateTimePicker } = useServices();
   const [date, setDate] = useState(initialDate);
+  // Android resets its open dialog whenever a handler changes, so it keeps the first pair.
+  const [androidHandlers] = useState({
+    onValueChange: (event, value) => onConfirm(value),
+    onDismiss: onCancel,
+  });
   const pickerProps = { mode, maximumDate, value: date };
 
   if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        is24Hour
-        onValueChange={(event, value) => onConfirm(value)}
-        onDismiss={onCancel}
-      />
-    );
+    return <DateTimePicker {...pickerProps} is24Hour {...androidHandlers} />;
   }
   return (
     <AppDialog title={title} onDismiss={onCancel}>

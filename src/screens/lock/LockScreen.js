@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "../../components/common/Button";
+import InertView from "../../components/common/InertView";
 import PlainLayout from "../../components/common/PlainLayout";
 import PinChecker from "../../components/lock/PinChecker";
 import PinPage from "../../components/lock/PinPage";
@@ -45,7 +46,7 @@ const LockScreen = () => {
   useBackButton(() => BackHandler.exitApp());
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <InertView isInert={isUnlinkDialogOpen} style={StyleSheet.absoluteFill}>
       <PlainLayout>
         <PinPage>
           <PinChecker
@@ -72,7 +73,7 @@ const LockScreen = () => {
         text={`${t("lock.forgot.body")}\n\n${t("settings.unlink.body")}`}
         onCancel={() => setIsUnlinkDialogOpen(false)}
       />
-    </View>
+    </InertView>
   );
 };
 

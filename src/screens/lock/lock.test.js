@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import {
   enterPin,
   pressButton,
+  renderApp,
   renderLinkedApp,
   restartApp,
   settleApp,
@@ -51,6 +52,15 @@ describe("locking", () => {
     ["the clock is set backwards", -MINUTE_MS],
   ])("locks after %s", async (_, durationMs) => {
     await leaveFor(await renderLinkedApp(), durationMs);
+
+    expect(screen.getByText("Enter your PIN")).toBeVisible();
+  });
+
+  it("locks when the views are destroyed but the process lives on", async () => {
+    const phone = await renderLinkedApp();
+
+    screen.unmount();
+    await renderApp(phone);
 
     expect(screen.getByText("Enter your PIN")).toBeVisible();
   });

@@ -5,7 +5,12 @@ import { stateErased } from "../actions";
 /** State that lasts for one run of the app. */
 const sessionSlice = createSlice({
   name: "session",
-  initialState: { launchStatus: "loading", selectedProfileId: null, snackbarText: null },
+  initialState: {
+    launchStatus: "loading",
+    selectedProfileId: null,
+    snackbarText: null,
+    openDialogCount: 0,
+  },
   reducers: {
     launchStatusChanged: (state, { payload }) => {
       state.launchStatus = payload;
@@ -19,6 +24,12 @@ const sessionSlice = createSlice({
     snackbarDismissed: (state) => {
       state.snackbarText = null;
     },
+    dialogOpened: (state) => {
+      state.openDialogCount += 1;
+    },
+    dialogClosed: (state) => {
+      state.openDialogCount -= 1;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(stateErased, (state) => {
@@ -28,11 +39,19 @@ const sessionSlice = createSlice({
   selectors: {
     /** Returns "loading", "ready" or "failed". */
     selectLaunchStatus: (state) => state.launchStatus,
+    selectIsDialogOpen: (state) => state.openDialogCount > 0,
     selectSnackbarText: (state) => state.snackbarText,
   },
 });
 
-export const { launchStatusChanged, profileSelected, snackbarShown, snackbarDismissed } =
-  sessionSlice.actions;
-export const { selectLaunchStatus, selectSnackbarText } = sessionSlice.selectors;
+export const {
+  launchStatusChanged,
+  profileSelected,
+  snackbarShown,
+  snackbarDismissed,
+  dialogOpened,
+  dialogClosed,
+} = sessionSlice.actions;
+export const { selectLaunchStatus, selectIsDialogOpen, selectSnackbarText } =
+  sessionSlice.selectors;
 export default sessionSlice.reducer;
