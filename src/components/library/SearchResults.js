@@ -2,6 +2,7 @@ import { ActivityIndicator } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
+import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
 import { useTopics } from "../../hooks/useTopics";
 import Button from "../common/Button";
@@ -15,6 +16,7 @@ import TopicList from "./TopicList";
 const SearchResults = ({ query, onClear }) => {
   const { t } = useLocale();
   const colors = useColors();
+  const { isCompact } = useLayout();
   const { topics, isLoading, hasFailed, retry } = useTopics(query);
   const title = topics?.length > 0 && t("library.topicCount", { count: topics.length });
   useAnnouncement(!isLoading && title);
@@ -38,7 +40,7 @@ const SearchResults = ({ query, onClear }) => {
   const spinner = <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />;
   return (
     <Section isMinor title={title} trailing={isLoading && spinner}>
-      <TopicList topics={topics} showsIcons />
+      <TopicList topics={topics} showsIcons={!isCompact} />
     </Section>
   );
 };

@@ -70,6 +70,16 @@ describe("list", () => {
     ).toBeVisible();
   });
 
+  it("opens a system message again after it was closed", async () => {
+    await openNotifications();
+    await pressButton(/Flu vaccines/);
+    await pressButton("Close");
+
+    await pressButton(/Flu vaccines/);
+
+    expect(await screen.findByRole("button", { name: "Close" })).toBeVisible();
+  });
+
   it("marks an opened notification read on the gateway", async () => {
     const phone = await openNotifications();
 
