@@ -1,0 +1,27 @@
+import axios from "axios";
+
+import { GATEWAY_URL } from "./environment";
+import { createPairingPayload } from "./recordSystem";
+
+/** Links a second phone of the citizen, which writes notes and entries through the API. */
+export const linkOtherPhone = async ({ citizenId }) => {
+  const payload = await createPairingPayload(citizenId);
+  const { deviceCredential } = (await axios.post(`${GATEWAY_URL}/link`, { payload })).data;
+  const headers = { Authorization: `Bearer ${deviceCredential}` };
+  let sequenceNumber = 0;
+
+  return {
+    /** Writes `records` of `kind`, each over its `revision` if it has one. Returns the response. */
+    push: async (kind, records) => {
+      const changes = records.map(({ id, revision, versionVector, ...attributes }) => ({
+        id,
+        kind,
+        attributes,
+        baseRevision: revision,
+        sequenceNumber: ++sequenceNumber,
+      }));
+      const body = { installationId: "other-phone", changes };
+      return (await axios.post(`${GATEWAY_URL}/sync`, body, { headers })).data;
+    },
+  };
+};
