@@ -3,11 +3,17 @@ import axios from "axios";
 import { GATEWAY_URL } from "./environment";
 import { createPairingPayload } from "./recordSystem";
 
-/** Links a second phone of the citizen, which writes notes and entries through the API. */
-export const linkOtherPhone = async ({ citizenId }) => {
+/** Links a device for the citizen, and returns an axios instance with its credential. */
+export const linkHttpClient = async ({ citizenId }) => {
   const payload = await createPairingPayload(citizenId);
   const { deviceCredential } = (await axios.post(`${GATEWAY_URL}/link`, { payload })).data;
   const headers = { Authorization: `Bearer ${deviceCredential}` };
+  return axios.create({ baseURL: GATEWAY_URL, headers });
+};
+
+/** Links a second phone of the citizen, which writes notes and entries through the API. */
+export const linkOtherPhone = async (citizen) => {
+  const http = await linkHttpClient(citizen);
   let sequenceNumber = 0;
 
   return {
@@ -21,7 +27,7 @@ export const linkOtherPhone = async ({ citizenId }) => {
         sequenceNumber: ++sequenceNumber,
       }));
       const body = { installationId: "other-phone", changes };
-      return (await axios.post(`${GATEWAY_URL}/sync`, body, { headers })).data;
+      return (await http.post("/sync", body)).data;
     },
   };
 };

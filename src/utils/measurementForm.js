@@ -11,7 +11,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
 /** Reads a number with a decimal comma or point, or returns null. */
 const parseDecimal = (text) => {
-  const digits = cleanTypedValue(text).trim();
+  const digits = cleanTypedValue(text);
   return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(",", ".")) : null;
 };
 

@@ -14,6 +14,7 @@ import IconCircle from "../common/IconCircle";
 import ListRow from "../common/ListRow";
 import RecordStatusBadge from "../userRecords/RecordStatusBadge";
 import CallButton from "./CallButton";
+import Reading from "./Reading";
 
 const MAX_TRAILING_LENGTH = 14;
 
@@ -26,7 +27,6 @@ const EntryRow = ({ entry }) => {
   const { icon, color } = ENTRY_KINDS[entry.kind];
   const isMeasurement = entry.kind === "measurement";
   const isContact = entry.kind === "emergencyContact";
-  const reading = isMeasurement && <AppText variant="bodyStrong">{detail}</AppText>;
   const isReadingTrailing = !isCompact && detail.length <= MAX_TRAILING_LENGTH;
 
   const handlePress = () =>
@@ -39,11 +39,11 @@ const EntryRow = ({ entry }) => {
           title={title}
           subtitle={isMeasurement ? formatRecordedAt(entry, locale) : detail}
           leading={<IconCircle icon={getMeasurementPreset(entry)?.icon ?? icon} color={color} />}
-          trailing={isReadingTrailing && reading}
+          trailing={isMeasurement && isReadingTrailing && <Reading entry={entry} />}
           hasChevron={!isContact}
           onPress={handlePress}
         >
-          {!isReadingTrailing && reading}
+          {isMeasurement && !isReadingTrailing && <AppText variant="bodyStrong">{detail}</AppText>}
           <RecordStatusBadge record={entry} style={styles.badge} />
         </ListRow>
       </View>

@@ -10,7 +10,8 @@ import TextField from "../common/TextField";
 import ChoiceField from "./ChoiceField";
 import EntryDateField from "./EntryDateField";
 
-const MeasurementFields = ({ control, profileId, onPresetChange }) => {
+/** `onRulesChange` is called when a new preset or unit makes the shown errors out of date. */
+const MeasurementFields = ({ control, profileId, onRulesChange }) => {
   const { t } = useLocale();
   const entries = useSelector((state) => selectEntries(state, profileId));
   const { field: preset } = useController({ control, name: "preset" });
@@ -27,9 +28,14 @@ const MeasurementFields = ({ control, profileId, onPresetChange }) => {
 
   const handlePresetChange = (value) => {
     if (value === preset.value) return;
-    onPresetChange();
+    onRulesChange();
     preset.onChange(value);
     if (value !== FREE_FORM) unit.onChange(findLastUnit(entries, value));
+  };
+
+  const handleUnitChange = (value) => {
+    onRulesChange();
+    unit.onChange(value);
   };
 
   const renderTextField = (name, labelName, props) => (
@@ -68,7 +74,7 @@ const MeasurementFields = ({ control, profileId, onPresetChange }) => {
           label={getLabel("unit")}
           options={units.map((value) => ({ value, title: getUnitText(value) }))}
           value={unit.value}
-          onChange={unit.onChange}
+          onChange={handleUnitChange}
         />
       )}
       <EntryDateField

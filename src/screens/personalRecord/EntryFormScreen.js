@@ -50,7 +50,7 @@ const EntryFormScreen = ({ route }) => {
         control={form.control}
         kind={kind}
         profileId={profileId}
-        onPresetChange={() => form.clearErrors()}
+        onRulesChange={() => form.clearErrors()}
       />
     </RecordFormLayout>
   );
