@@ -1,0 +1,13 @@
+import { useLocale } from "../../hooks/useLocale";
+import Button from "./Button";
+
+const ShowMoreButton = ({ hiddenCount, onPress }) => (
+  <Button
+    variant="text"
+    icon="chevron-down"
+    title={useLocale().t("timeline.showMore", { hiddenCount })}
+    onPress={onPress}
+  />
+);
+
+export default ShowMoreButton;
