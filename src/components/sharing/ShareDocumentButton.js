@@ -1,3 +1,38 @@
-const ShareDocumentButton = () => null;
+import { ActivityIndicator } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useColors } from "../../hooks/useColors";
+import { useLocale } from "../../hooks/useLocale";
+import { usePdfSharing } from "../../hooks/usePdfSharing";
+import { selectConfirmedDocumentIds } from "../../store/reports/confirmedReports";
+import { snackbarShown } from "../../store/session/sessionSlice";
+import { buildDocumentPdf } from "../../utils/pdf/documentPdf";
+import IconButton from "../common/IconButton";
+
+const ShareDocumentButton = ({ document }) => {
+  const { t } = useLocale();
+  const colors = useColors();
+  const dispatch = useDispatch();
+  const isReportConfirmed = useSelector(selectConfirmedDocumentIds).has(document.id);
+  const { sharePdf, isSharing } = usePdfSharing(document.profileId);
+
+  const handleShare = async () => {
+    const isShared = await sharePdf((context) =>
+      buildDocumentPdf({ document, isReportConfirmed }, context),
+    );
+    if (!isShared) dispatch(snackbarShown(t("sharing.failed")));
+  };
+
+  if (isSharing)
+    return <ActivityIndicator aria-label={t("common.loading")} color={colors.onHeader} />;
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t("sharing.share")}
+      color="onHeader"
+      onPress={handleShare}
+    />
+  );
+};
 
 export default ShareDocumentButton;
