@@ -1,6 +1,8 @@
 """What the mappers share during one import, and the account of each entry's outcome."""
 
+import base64
 import hashlib
+import textwrap
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -16,7 +18,8 @@ from gateway.fhir.resources import convert_validation_error
 from gateway.fhir.schemas import SkippedResources, SkipReason
 
 MAX_EXAMPLE_COUNT = 5
-ID_HEX_LENGTH = 32
+ID_BYTE_COUNT = 10
+ID_GROUP_LENGTH = 4
 # These only name or describe other resources, so they are neither imported nor skipped.
 SUPPORTING_TYPES = {
     "Composition",
@@ -61,9 +64,13 @@ class MappingContext:
             self.skips[entry] = SkippedResourceError(SkipReason.OTHER_SUBJECT)
 
     def build_id(self, key: str) -> str:
-        """Return an id that is the same in every import, and differs between profiles."""
+        """Return an id that is the same in every import, and differs between profiles.
+
+        It looks like `K7QF-2M4X-6TRD-WB3H`, because the app shows it as the document's number.
+        """
         text = f"{self.profile_id}\0{key}".encode(errors="surrogatepass")
-        return f"fhir-{hashlib.sha256(text).hexdigest()[:ID_HEX_LENGTH]}"
+        characters = base64.b32encode(hashlib.sha256(text).digest()[:ID_BYTE_COUNT]).decode()
+        return "-".join(textwrap.wrap(characters, ID_GROUP_LENGTH))
 
     def get_id(self, entry: Entry) -> str:
         return self.build_id(self.bundle.get_unique_key(entry))

@@ -12,7 +12,6 @@ from gateway.fhir.mappers import lab_result
 from gateway.fhir.mappers.allergy_intolerance import map_allergy_intolerance
 from gateway.fhir.mappers.care_plan import map_care_plan
 from gateway.fhir.mappers.condition import map_condition
-from gateway.fhir.mappers.documents import get_name
 from gateway.fhir.mappers.encounter import map_encounter
 from gateway.fhir.mappers.immunization import map_immunization
 from gateway.fhir.mappers.medication_request import map_medication_request
@@ -71,9 +70,9 @@ def add_samples(conversion: Conversion, context: MappingContext) -> None:
                 update={"id": document_id, "updated_at": updated_at}
             )
         conversion.samples[document_id] = {
-            get_name(lab_result.read_header(entry).code, context.translator)
-            for entry in entries
-            if context.is_retracted(entry)
+            name
+            for entry in filter(context.is_retracted, entries)
+            for name in lab_result.list_analyte_names(entry, context)
         }
 
 

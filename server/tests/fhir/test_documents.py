@@ -301,3 +301,21 @@ def test_care_plan_activity_is_mapped(detail, expected_activities):
     )
 
     assert convert_document(plan)["payload"].get("activities") == expected_activities
+
+
+def test_vague_encounter_type_gets_its_reason():
+    visit_type = build_concept("185347001", "Encounter for problem (procedure)", SNOMED)
+
+    document = convert_document(
+        {**ENCOUNTER, "type": [visit_type], "reasonCode": [{"text": "Gout"}]}
+    )
+
+    assert document["title"] == "Encounter for problem: Gout"
+
+
+def test_readable_identifier_is_document_number():
+    identifiers = [{"value": "urn:oid:1.2.3"}, {"value": "RX-2041"}]
+
+    document = convert_document({**REQUEST, "identifier": identifiers})
+
+    assert document["payload"]["documentNumber"] == "RX-2041"

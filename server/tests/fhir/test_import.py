@@ -160,6 +160,16 @@ async def test_only_newer_bundle_corrects_value_of_sample(
     assert list_values(document) == [("Hemoglobin", expected_value), ("Iron", 112)]
 
 
+async def test_retracted_components_leave_their_sample(import_bundle, get_documents):
+    components = [{"code": {"text": "Protein"}, "valueString": "Trace"}]
+    urine_test = build_resource("Observation", valueQuantity=None, component=components)
+    await import_bundle(urine_test)
+
+    await import_bundle({**urine_test, "status": "entered-in-error"})
+
+    assert await get_documents() == []
+
+
 async def test_retracted_value_leaves_its_sample(import_bundle, get_documents):
     await import_bundle(build_resource("Observation"), IRON)
 

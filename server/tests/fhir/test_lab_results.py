@@ -35,7 +35,7 @@ def list_names(document):
 def test_report_becomes_lab_result():
     observation = {
         **HEMOGLOBIN,
-        "code": build_concept("718-7", "Hemoglobin", "http://loinc.org"),
+        "code": build_concept("718-7", "Hemoglobin [Mass/volume]", "http://loinc.org"),
         "referenceRange": [{"low": LOW, "high": HIGH}],
     }
 

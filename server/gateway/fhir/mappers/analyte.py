@@ -16,10 +16,12 @@ from gateway.fhir.datatypes import (
     join_distinct,
 )
 from gateway.fhir.dates import FhirDate
-from gateway.fhir.mappers.documents import omit_empty
+from gateway.fhir.mappers.documents import get_name, omit_empty
 from gateway.fhir.phrases import Translator
 
 LOINC_SYSTEM = re.compile(r"loinc\.org|^urn:oid:2\.16\.840\.1\.113883\.6\.1$")
+# As in "Glucose [Mass/volume] in Blood". The value and its unit say the same more plainly.
+LOINC_PROPERTY = re.compile(r" \[[^\[\]]+\](?= (in|of|by) |$)")
 # HL7's ObservationInterpretation under its R4, v2 and OID names, or a coding with no system.
 INTERPRETATION_SYSTEM = re.compile(r"ObservationInterpretation|0078|113883\.5\.83$|^$")
 LAB_FLAGS = {
@@ -70,6 +72,13 @@ class Measurement(Element):
     @property
     def interpretation_codes(self) -> list[str]:
         return [item.find_code(INTERPRETATION_SYSTEM) or "" for item in self.interpretation]
+
+
+def get_analyte_name(measurement: Measurement, prefix: str, translator: Translator) -> str:
+    name = get_name(measurement.code, translator) or translator.translate("unnamed_result")
+    if measurement.code.find_code(LOINC_SYSTEM):
+        name = LOINC_PROPERTY.sub("", name)
+    return join_distinct([prefix, name], ": ")
 
 
 def read_value(measurement: Measurement, translator: Translator) -> float | str:

@@ -7,13 +7,15 @@ from gateway.documents.ingestion import is_too_large
 from gateway.documents.schemas import DocumentType, RecordDocument, document_adapter
 from gateway.fhir.bundle import Entry
 from gateway.fhir.context import MappingContext
-from gateway.fhir.datatypes import Code, CodeableConcept, Element, Period
+from gateway.fhir.datatypes import Code, CodeableConcept, Element, Period, clean_text
 from gateway.fhir.dates import PartialDate
 from gateway.fhir.errors import SkippedResourceError
+from gateway.fhir.parsing import get_objects, get_string
 from gateway.fhir.phrases import PHRASES, Translator
-from gateway.fhir.resources import ClinicalResource, PractitionerRole, Reference
+from gateway.fhir.resources import MACHINE_TEXT, ClinicalResource, PractitionerRole, Reference
 from gateway.fhir.schemas import SkipReason
 
+MAX_NUMBER_LENGTH = 30
 PLACE_TYPES = ("Organization", "Location", "HealthcareService")
 ABSENCE_SYSTEM_SUFFIX = "absent-unknown-uv-ips"
 # SNOMED CT's "no known allergy", "no known medications", "no information available" and the like.
@@ -124,6 +126,13 @@ def find_facility_name(actors: Sequence[Reference], places: Iterable[Reference])
     return next(filter(None, (candidate.name for candidate in candidates)), "")
 
 
+def find_document_number(entry: Entry) -> str:
+    """Return the first identifier that a person could quote at a desk, or ""."""
+    values = (get_string(item, "value") for item in get_objects(entry.data, "identifier"))
+    readable = (value for value in values if not MACHINE_TEXT.match(value))
+    return clean_text(next((value for value in readable if len(value) <= MAX_NUMBER_LENGTH), ""))
+
+
 def build_document(
     entry: Entry,
     context: MappingContext,
@@ -144,6 +153,9 @@ def build_document(
     if issued_at is None:
         raise SkippedResourceError(SkipReason.NO_DATE)
     people = (actor for actor in actors if not actor.is_to("Patient", "Device", *PLACE_TYPES))
+    # An Observation's identifier names one value, not the document that holds it.
+    if entry.type != "Observation" and (number := find_document_number(entry)):
+        payload.setdefault("document_number", number)
     if issued_at.precision:
         payload["issued_at_precision"] = issued_at.precision
     # An Encounter without a start is not imported, so there would be no document to link to.

@@ -23,6 +23,8 @@ from gateway.fhir.schemas import SkipReason
 
 # ActCode's inpatient encounter and its two kinds, then HL7 v2's patient class.
 INPATIENT_CLASSES = {"imp", "acute", "nonac", "i", "inpatient"}
+# SNOMED CT's encounter for a problem, for a symptom, for follow-up, and with a patient.
+VAGUE_TYPE_CODES = ("185347001", "185345009", "390906007", "308335008")
 STATUSES: StatusTable = {
     "planned": "planned",
     "arrived": "inProgress",
@@ -105,6 +107,12 @@ def build_examination_fields(encounter: Encounter, translator: Translator) -> di
     )
 
 
+def build_title(encounter: Encounter) -> str:
+    title = join_displays(encounter.type) or encounter.service_type.display
+    is_vague = any(item.has_code(*VAGUE_TYPE_CODES) for item in encounter.type)
+    return f"{title}: {encounter.reason}" if title and is_vague and encounter.reason else title
+
+
 def map_encounter(entry: Entry, context: MappingContext) -> RecordDocument:
     encounter = Encounter.parse(entry)
     status = map_status(encounter.status, STATUSES, context.translator)
@@ -125,7 +133,7 @@ def map_encounter(entry: Entry, context: MappingContext) -> RecordDocument:
         entry,
         context,
         document_type="hospitalStay" if is_stay else "examination",
-        title=join_displays(encounter.type) or encounter.service_type.display,
+        title=build_title(encounter),
         status="open" if status == "inProgress" and not is_stay else status,
         issued_at=encounter.period.start or encounter.period.end,
         encounter=Reference(),

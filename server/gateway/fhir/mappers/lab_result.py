@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from contextlib import suppress
+from typing import TypeVar
 
 from pydantic import ValidationError
 
@@ -10,6 +11,7 @@ from gateway.fhir.bundle import Entry
 from gateway.fhir.context import MappingContext, list_targets
 from gateway.fhir.datatypes import CodeableConcept, String, join_displays
 from gateway.fhir.errors import SkippedResourceError
+from gateway.fhir.mappers.analyte import get_analyte_name
 from gateway.fhir.mappers.documents import (
     build_document,
     build_extra_fields,
@@ -37,6 +39,8 @@ LABORATORY_CATEGORIES = {
 }
 IMAGING_CATEGORIES = {"rad", "ct", "cus", "nmr", "nms", "rus", "rx", "vus", "xrc", "lp29684-5"}
 LOINC_LABORATORY_REPORT = "11502-2"
+
+LabResourceT = TypeVar("LabResourceT", bound=LabResource)
 
 
 class DiagnosticReport(LabResource):
@@ -147,7 +151,7 @@ def map_sample(entries: list[Entry], context: MappingContext) -> RecordDocument:
         entries[0],
         DiagnosticReport(),
         results,
-        title=results.observations[0].code.display if len(results.observations) == 1 else "",
+        title=results.analytes[0]["name"] if len(results.analytes) == 1 else "",
         status=combine_statuses(results),
     )
 
@@ -191,15 +195,24 @@ def list_panels(context: MappingContext) -> list[Entry]:
 def group_by_sampling_time(context: MappingContext) -> dict[str, list[Entry]]:
     groups = defaultdict(list)
     for entry in filter(is_laboratory_observation, list_unreported_observations(context)):
-        observation = read_header(entry)
+        observation = read_unchecked(LabResource, entry)
         date = observation.sampled_at or observation.issued
         key = f"{date.instant} {date.precision}" if date else context.get_id(entry)
         groups[f"sample {key}"].append(entry)
     return groups
 
 
-def read_header(entry: Entry) -> LabResource:
-    """Return the name and dates of an Observation, even of one that was retracted."""
+def list_analyte_names(entry: Entry, context: MappingContext) -> list[str]:
+    observation = read_unchecked(Observation, entry)
+    prefix = observation.value_codeable_concept.display
+    return [
+        get_analyte_name(observation, "", context.translator),
+        *(get_analyte_name(item, prefix, context.translator) for item in observation.component),
+    ]
+
+
+def read_unchecked(model: type[LabResourceT], entry: Entry) -> LabResourceT:
+    """Unlike `parse`, read an Observation that was retracted too, to find it in its sample."""
     with suppress(ValidationError):
-        return LabResource.model_validate(entry.data, context=entry)
-    return LabResource()
+        return model.model_validate(entry.data, context=entry)
+    return model()

@@ -9,8 +9,13 @@ from gateway.fhir.context import MappingContext, list_targets
 from gateway.fhir.datatypes import CodeableConcept, Element, Period, join_distinct, join_notes
 from gateway.fhir.dates import FhirDate, PartialDate
 from gateway.fhir.errors import SkippedResourceError
-from gateway.fhir.mappers.analyte import Measurement, describe_interpretation, map_analyte
-from gateway.fhir.mappers.documents import StatusTable, get_name, map_status
+from gateway.fhir.mappers.analyte import (
+    Measurement,
+    describe_interpretation,
+    get_analyte_name,
+    map_analyte,
+)
+from gateway.fhir.mappers.documents import StatusTable, map_status
 from gateway.fhir.parsing import get_objects, get_string
 from gateway.fhir.resources import ClinicalResource, Reference, Resource
 from gateway.fhir.schemas import SkipReason
@@ -147,8 +152,7 @@ class ResultSet:
 
     def add_measurement(self, measurement: Measurement, prefix: str, note: str) -> None:
         translator = self.context.translator
-        name = get_name(measurement.code, translator) or translator.translate("unnamed_result")
-        name = join_distinct([prefix, name], ": ")
+        name = get_analyte_name(measurement, prefix, translator)
         analyte = map_analyte(measurement, name, translator)
         interpretation = describe_interpretation(measurement)
         if analyte:

@@ -43,6 +43,9 @@ def map_service_request(entry: Entry, context: MappingContext) -> RecordDocument
     diagnoses = map_diagnoses(
         (reason.target for reason in request.reason_reference), context, request.reason_code
     )
+    issued_at = (
+        request.authored_on or request.occurrence_date_time or request.occurrence_period.start
+    )
     # The occurrence says when the service is due, not how long the referral is valid.
     occurrence = translator.format_date(request.occurrence_date_time) or translator.format_period(
         request.occurrence_period
@@ -53,9 +56,7 @@ def map_service_request(entry: Entry, context: MappingContext) -> RecordDocument
         document_type="referral",
         title=request.code.display or join_displays(request.category),
         status=status,
-        issued_at=(
-            request.authored_on or request.occurrence_date_time or request.occurrence_period.start
-        ),
+        issued_at=issued_at,
         encounter=request.encounter,
         actors=[request.requester],
         diagnosis_codes=diagnoses.confirmed_codes,
@@ -68,7 +69,7 @@ def map_service_request(entry: Entry, context: MappingContext) -> RecordDocument
             diagnoses=diagnoses.items,
             extra_fields=build_extra_fields(
                 translator,
-                due=occurrence,
+                due="" if occurrence == translator.format_date(issued_at) else occurrence,
                 instructions=request.patient_instruction,
                 note=join_notes(request.note),
             ),
