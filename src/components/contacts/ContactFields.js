@@ -1,6 +1,10 @@
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constant/theme";
 import { useLocale } from "../../hooks/useLocale";
 import { findEmailAddressProblem } from "../../utils/emailAddress";
 import { findPhoneNumberProblem } from "../../utils/phoneNumber";
+import Card from "../common/Card";
 import TextField from "../common/TextField";
 
 const ContactFields = ({ control, onSubmit }) => {
@@ -13,7 +17,7 @@ const ContactFields = ({ control, onSubmit }) => {
   });
 
   return (
-    <>
+    <Card style={styles.card}>
       <TextField
         control={control}
         name="phone"
@@ -36,8 +40,12 @@ const ContactFields = ({ control, onSubmit }) => {
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />
-    </>
+    </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xl },
+});
 
 export default ContactFields;

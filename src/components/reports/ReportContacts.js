@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { ROUTES } from "../../constant/routes";
-import { SPACING } from "../../constant/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constant/theme";
 import { useLocale } from "../../hooks/useLocale";
 import { selectContacts } from "../../store/contacts/contactsSlice";
 import Button from "../common/Button";
@@ -46,7 +46,7 @@ const ReportContacts = () => {
 
 const styles = StyleSheet.create({
   // The touch target overlaps the gaps around the heading, so that the heading stays compact.
-  edit: { minHeight: 48, marginVertical: -SPACING.sm, marginRight: -SPACING.md },
+  edit: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.sm, marginRight: -SPACING.md },
 });
 
 export default ReportContacts;

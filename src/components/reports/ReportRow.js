@@ -10,7 +10,7 @@ import { describeRejection, formatSnapshotDate } from "../../utils/reports";
 import { joinParts } from "../../utils/text";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import IconText from "../common/IconText";
+import Notice from "../common/Notice";
 import WrapRow from "../common/WrapRow";
 import ReportedDocumentRow from "./ReportedDocumentRow";
 import ReportStatusBadge from "./ReportStatusBadge";
@@ -49,21 +49,24 @@ const ReportRow = ({ report }) => {
               {t("reports.list.queued")}
             </AppText>
           )}
-          {errorCode && (
-            <IconText
-              icon="alert-circle-outline"
-              color="danger"
-              text={`${t("reports.notSent")}. ${describeRejection(errorCode, t)}`}
-            />
-          )}
         </View>
       </ReportedDocumentRow>
+      {errorCode && (
+        <View style={styles.rejection}>
+          <Notice
+            tone="danger"
+            title={t("reports.notSent")}
+            text={describeRejection(errorCode, t)}
+          />
+        </View>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.sm },
+  rejection: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   state: { gap: 6, marginTop: 6 },
 });
 

@@ -154,7 +154,8 @@ describe("draft", () => {
     await submitReport(phone);
 
     expect(screen.getByText("Draft")).toBeVisible();
-    await pressButton(/Not sent\. This document has already been reported/);
+    expect(screen.getByText(/This document has already been reported/)).toBeVisible();
+    await pressButton("Draft");
 
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue(COMMENT);
   });
