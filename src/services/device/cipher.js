@@ -21,10 +21,13 @@ export const cipher = {
       ciphertext.slice(ivLength),
       TAG_BYTE_COUNT,
     );
-    return Crypto.aesDecryptAsync(sealedData, await importKey(key));
+    const bytes = await Crypto.aesDecryptAsync(sealedData, await importKey(key));
+    // Before Android 10, the result is followed by as many zero bytes as the tag has.
+    return bytes.subarray(0, sealedData.combinedSize - IV_BYTE_COUNT - TAG_BYTE_COUNT);
   },
 
   hashText: (text) => Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text),
 
-  getRandomBytes: Crypto.getRandomBytes,
+  // Not `Crypto.getRandomBytes`, which uses Math.random in a development build.
+  getRandomBytes: (count) => Crypto.getRandomValues(new Uint8Array(count)),
 };

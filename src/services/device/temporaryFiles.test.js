@@ -1,0 +1,30 @@
+import { File, Paths } from "expo-file-system";
+
+import { temporaryFiles } from "./temporaryFiles";
+
+afterEach(() => temporaryFiles.clear());
+
+it("returns a new file of the given name in the cache, which no backup includes", () => {
+  const file = temporaryFiles.getFile("result.pdf");
+
+  expect(file).toMatchObject({ name: "result.pdf", exists: false });
+  expect(file.uri.startsWith(Paths.cache.uri)).toBe(true);
+});
+
+it("clears its files", async () => {
+  const file = temporaryFiles.getFile("result.pdf");
+  file.write("text");
+
+  await temporaryFiles.clear();
+
+  expect(file.exists).toBe(false);
+});
+
+it("leaves the rest of the cache", async () => {
+  const otherFile = new File(Paths.cache, "font.ttf");
+  otherFile.write("text");
+
+  await temporaryFiles.clear();
+
+  expect(otherFile.exists).toBe(true);
+});
