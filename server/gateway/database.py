@@ -1,5 +1,6 @@
 """The engine, the declarative base and the per-request connection."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from datetime import datetime
@@ -29,6 +30,9 @@ from gateway.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Failures that a retry can overcome: a lost connection, a write to a standby, a deadlock,
+# exhausted resources, a shutdown or cancellation, and an I/O error.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "25006", "40", "53", "57", "58")
 
 
 class Base(DeclarativeBase):
@@ -64,7 +68,7 @@ def build_upsert(model: type[Base], *updated_columns: str) -> Insert:
     )
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_database_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the URL, because SQLAlchemy's dialect does not accept `sslmode`.
@@ -73,8 +77,10 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         ),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # `connect` limits the wait, because this option costs an asyncio task per checkout.
+        pool_timeout=None,
         hide_parameters=True,
+        **options,
     )
 
 
@@ -93,8 +99,9 @@ async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncCon
 async def connect(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
     """Run a transaction on a pooled connection; a database outage raises `UnavailableError`."""
     try:
-        connection = await engine.connect()
-    except (OSError, asyncpg.PostgresError, exc.DBAPIError, exc.TimeoutError) as error:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            connection = await engine.connect()
+    except (OSError, asyncpg.PostgresError, exc.DBAPIError) as error:
         raise UnavailableError from error
     try:
         yield connection
@@ -102,7 +109,8 @@ async def connect(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
     except OSError as error:
         raise UnavailableError from error
     except exc.DBAPIError as error:
-        if error.connection_invalidated:
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
             raise UnavailableError from error
         raise
     finally:

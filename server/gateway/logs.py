@@ -11,6 +11,8 @@ logger = structlog.get_logger()
 def configure_logging() -> None:
     # uvicorn's access log prints query strings, which hold library search terms.
     logging.getLogger("uvicorn.access").disabled = True
+    # Its INFO lines for each WebSocket handshake print the client's address and the query string.
+    logging.getLogger("uvicorn.error").setLevel(logging.WARNING)
     structlog.configure(
         processors=[
             structlog.contextvars.merge_contextvars,

@@ -4,16 +4,16 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
-from gateway import health
+from gateway import health, monitoring
 from gateway.contacts.router import router as contacts_router
 from gateway.database import create_database_engine
 from gateway.devices.router import router as devices_router
 from gateway.documents.router import router as documents_router
 from gateway.error_handlers import add_error_handlers
 from gateway.library.router import router as library_router
-from gateway.logs import configure_logging
+from gateway.logs import configure_logging, logger
 from gateway.middleware.body_limit import BodyLimitMiddleware
 from gateway.middleware.request_log import RequestLogMiddleware
 from gateway.middleware.transport_security import TransportSecurityMiddleware
@@ -39,13 +39,17 @@ ROUTERS = [
     record_system_router,
     web_router,
     health.router,
+    monitoring.router,
 ]
 
 
 @asynccontextmanager
-async def dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    logger.info("gateway_started")
     yield
+    # By now, uvicorn has waited for the requests in progress.
     await app.state.engine.dispose()
+    logger.info("gateway_stopped")
 
 
 def create_api() -> FastAPI:
@@ -53,7 +57,9 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Anamna gateway",
         openapi_url=None,
-        lifespan=dispose_engine_on_shutdown,
+        # FastAPI's OpenTelemetry signals would export query strings and exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
@@ -70,11 +76,18 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     app = create_api()
     app.state.settings = settings
-    app.state.engine = create_database_engine(settings)
-    app.state.autocommit_engine = app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
+    # One pool, whose default suits the most frequent requests: changing the level has a cost.
+    autocommit_engine = create_database_engine(settings, isolation_level="AUTOCOMMIT")
+    app.state.autocommit_engine = autocommit_engine
+    app.state.engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
 
     # The middleware added last is the outermost.
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=1024,
+        compresslevel=1,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+    )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(TransportSecurityMiddleware, allows_http=settings.allows_http)

@@ -32,6 +32,8 @@ class Settings(DatabaseSettings):
     previous_secret_key: SigningKey | None = None
     public_url: str
     record_system_api_key: ApiKey
+    previous_record_system_api_key: ApiKey | None = None
+    metrics_api_key: ApiKey | None = None
     report_delivery_url: str
     report_delivery_api_key: SecretStr
     smtp_url: SecretStr

@@ -1,74 +1,45 @@
-import os
 import ssl
 import subprocess
 import sys
-import uuid
 from types import SimpleNamespace
 
-import asyncpg
 import pytest
 from httpx import ASGITransport
-from sqlalchemy import make_url
 
 from gateway.citizens.models import SyncState
 from gateway.database import Base
 from gateway.main import create_app
 from gateway.settings import Settings
-from tests.support.clients import RECORD_SYSTEM_API_KEY, RecordSystemClient, create_client
+from tests.support.clients import RecordSystemClient, create_client
+from tests.support.databases import (
+    build_environment,
+    build_setting_values,
+    create_temporary_database,
+)
 from tests.support.factories import build_citizen
 from tests.support.processes import (
     SERVER_DIRECTORY,
     find_free_port,
     is_port_open,
-    run_module,
     wait_until,
 )
 
 
-def get_database_url(database_name):
-    url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
-    return url.set(database=database_name).render_as_string(hide_password=False)
-
-
 @pytest.fixture(scope="session")
 async def database_url():
-    """A database for this run alone, built by the migrations."""
-    name = f"anamna_test_{uuid.uuid4().hex}"
-    url = get_database_url(name)
-    admin_connection = await asyncpg.connect(get_database_url("postgres"))
-    # The C locale cannot fold Cyrillic case, so it exposes any query that relies on the locale.
-    await admin_connection.execute(
-        f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'"
-    )
-    try:
-        migration = run_module(
-            "alembic", "upgrade", "head", environment={**os.environ, "DATABASE_URL": url}
-        )
-        assert migration.returncode == 0, migration.stderr
+    """A database for this run alone."""
+    async with create_temporary_database("anamna_test") as url:
         yield url
-    finally:
-        await admin_connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
-        await admin_connection.close()
 
 
 @pytest.fixture
 def setting_values(database_url, tmp_path):
-    return {
-        "database_url": database_url,
-        "secret_key": "test-secret-key-of-at-least-32-characters",
-        "public_url": "https://gateway.test",
-        "record_system_api_key": RECORD_SYSTEM_API_KEY,
-        "report_delivery_url": "https://127.0.0.1:1/reports",
-        "report_delivery_api_key": "test-report-delivery-api-key",
-        "smtp_url": "smtps://127.0.0.1:1",
-        "mail_from": "Anamna <anamna@example.org>",
-        "attachment_directory": str(tmp_path / "attachments"),
-    }
+    return build_setting_values(database_url, tmp_path)
 
 
 @pytest.fixture
 def environment(setting_values):
-    return {**os.environ, **{name.upper(): value for name, value in setting_values.items()}}
+    return build_environment(setting_values)
 
 
 @pytest.fixture
@@ -85,15 +56,28 @@ async def build_app(setting_values):
         await app.state.engine.dispose()
 
 
+async def delete_rows(engine):
+    async with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not SyncState.__table__:
+                await connection.execute(table.delete())
+
+
 @pytest.fixture
 async def app(build_app):
     """The app, on an empty database."""
     app = build_app()
-    async with app.state.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table is not SyncState.__table__:
-                await connection.execute(table.delete())
+    await delete_rows(app.state.engine)
     return app
+
+
+@pytest.fixture(scope="module")
+async def shared_app(database_url, tmp_path_factory):
+    """One app for a module of many short tests, which keep each other's rows."""
+    app = create_app(Settings(**build_setting_values(database_url, tmp_path_factory.mktemp("app"))))
+    await delete_rows(app.state.engine)
+    yield app
+    await app.state.engine.dispose()
 
 
 @pytest.fixture
@@ -189,8 +173,8 @@ def start_process(environment):
 def start_gateway(start_process, tls_certificate):
     """Start a gateway process that serves TLS, and return its `process` and `url`."""
 
-    async def start(**overrides):
-        port = find_free_port()
+    async def start(port=None, **overrides):
+        port = port or find_free_port()
         process = start_process(
             "uvicorn",
             "--factory",
@@ -201,6 +185,6 @@ def start_gateway(start_process, tls_certificate):
             **overrides,
         )
         await wait_until(lambda: is_port_open(port))
-        return SimpleNamespace(process=process, url=f"https://127.0.0.1:{port}")
+        return SimpleNamespace(process=process, port=port, url=f"https://127.0.0.1:{port}")
 
     return start

@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
 from sqlalchemy import bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -14,7 +14,7 @@ from gateway.devices.credentials import CredentialClaims, decode_credential
 from gateway.devices.errors import RevokedDeviceError
 from gateway.devices.models import Device
 from gateway.errors import InvalidCredentialError, NotFoundError
-from gateway.settings import CurrentSettings, Settings
+from gateway.settings import Settings, get_settings
 from gateway.tokens import hash_token
 
 # One row for each authorized profile.
@@ -34,8 +34,6 @@ CALLER_QUERY = (
     .join(SyncState, true())
     .where(Device.id == bindparam("device_id"), Device.secret_hash == bindparam("secret_hash"))
 )
-
-device_bearer = HTTPBearer(scheme_name="deviceCredential", auto_error=False)
 
 
 @dataclass(frozen=True)
@@ -75,14 +73,17 @@ async def authenticate_device(
     )
 
 
-async def get_caller(
-    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(device_bearer)],
-    connection: Connection,
-    settings: CurrentSettings,
-) -> Caller:
-    if bearer is None:
-        raise InvalidCredentialError
-    return await authenticate_device(connection, credential=bearer.credentials, settings=settings)
+class DeviceAuthorization(HTTPBearer):
+    """The security scheme itself, because FastAPI's cost per request grows with each dependency."""
+
+    async def __call__(self, request: Request, connection: Connection) -> Caller:  # type: ignore[override]
+        bearer = await super().__call__(request)
+        if bearer is None:
+            raise InvalidCredentialError
+        return await authenticate_device(
+            connection, credential=bearer.credentials, settings=await get_settings(request)
+        )
 
 
+get_caller = DeviceAuthorization(scheme_name="deviceCredential", auto_error=False)
 CurrentCaller = Annotated[Caller, Depends(get_caller)]

@@ -1,6 +1,6 @@
 """A device's link, and what the link gives access to."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from gateway.citizens import service as citizens_service
 from gateway.citizens.schemas import ProfileList
@@ -9,21 +9,24 @@ from gateway.devices import service
 from gateway.devices.authorization import CurrentCaller
 from gateway.devices.credentials import encode_credential
 from gateway.devices.schemas import DeviceLink, LinkRequest, Revisions
-from gateway.settings import CurrentSettings
+from gateway.metrics import CREDENTIAL_RENEWALS
+from gateway.settings import CurrentSettings, get_settings
 
 router = APIRouter(tags=["devices"])
 
 
 @router.get("/revisions", response_model_exclude_none=True)
-async def get_revisions(caller: CurrentCaller, settings: CurrentSettings) -> Revisions:
-    claims = caller.claims
-    return Revisions(
+async def get_revisions(caller: CurrentCaller, request: Request) -> Revisions:
+    revisions = Revisions(
         citizen_revision=caller.citizen_revision,
         profile_revisions=caller.profile_revisions,
         broadcast_revision=caller.broadcast_revision,
         sync_epoch=caller.sync_epoch,
-        device_credential=encode_credential(claims, settings) if claims.uses_previous_key else None,
     )
+    if caller.claims.uses_previous_key:
+        revisions.device_credential = encode_credential(caller.claims, await get_settings(request))
+        CREDENTIAL_RENEWALS.inc()
+    return revisions
 
 
 @router.get("/profiles")

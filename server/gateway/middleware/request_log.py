@@ -1,4 +1,4 @@
-"""Logs each request under a request id, and any exception that no handler took."""
+"""Logs and times each request under a request id, and logs any exception that no handler took."""
 
 import secrets
 import time
@@ -8,6 +8,7 @@ from structlog.contextvars import bind_contextvars
 
 from gateway.error_handlers import build_error_response
 from gateway.logs import log_exception, logger
+from gateway.metrics import REQUEST_DURATION
 
 
 class RequestLogMiddleware:
@@ -38,10 +39,14 @@ class RequestLogMiddleware:
             if status_code is None:
                 response = build_error_response(500, "internal_error", "The request failed.")
                 await response(scope, receive, send_with_request_id)
+        seconds = time.perf_counter() - start_time
+        # The route's template: a path can hold ids, and has unbounded values.
+        route = getattr(scope.get("route"), "path", "")
+        REQUEST_DURATION.labels(scope["method"], route, status_code).observe(seconds)
         logger.info(
             "request",
             method=scope["method"],
-            route=getattr(scope.get("route"), "path", None),
+            route=route,
             status_code=status_code,
-            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            duration_ms=round(seconds * 1000, 1),
         )

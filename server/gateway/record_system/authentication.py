@@ -1,6 +1,5 @@
 """Checks the record system's API key before the request body is read."""
 
-import secrets
 from collections.abc import Callable, Coroutine
 from typing import Any
 
@@ -8,7 +7,7 @@ from fastapi import APIRouter, Depends, Request, Response
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
 
-from gateway.errors import InvalidCredentialError
+from gateway.api_keys import require_api_key
 from gateway.settings import get_settings
 
 api_key_bearer = HTTPBearer(scheme_name="recordSystemApiKey", auto_error=False)
@@ -21,12 +20,12 @@ class RecordSystemRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_authenticated_request(request: Request) -> Response:
-            bearer = await api_key_bearer(request)
-            expected_key = (await get_settings(request)).record_system_api_key.get_secret_value()
-            if bearer is None or not secrets.compare_digest(
-                bearer.credentials.encode(), expected_key.encode()
-            ):
-                raise InvalidCredentialError
+            settings = await get_settings(request)
+            require_api_key(
+                await api_key_bearer(request),
+                settings.record_system_api_key,
+                settings.previous_record_system_api_key,
+            )
             return await handle_request(request)
 
         return handle_authenticated_request

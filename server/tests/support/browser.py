@@ -62,10 +62,12 @@ class Browser(AsyncClient):
         super().__init__(transport=ASGITransport(app), base_url=base_url, follow_redirects=True)
         self.mailbox = Mailbox(app)
 
-    async def submit_form(self, url, **fields):
+    async def get_csrf_token(self):
         page = await self.get("/password-link")
-        csrf_token = re.search(r'name="csrf_token" value="(\w+)"', page.text)[1]
-        return await self.post(url, data={"csrf_token": csrf_token, **fields})
+        return re.search(r'name="csrf_token" value="(\w+)"', page.text)[1]
+
+    async def submit_form(self, url, **fields):
+        return await self.post(url, data={"csrf_token": await self.get_csrf_token(), **fields})
 
     async def submit_password(self, email=EMAIL, password=PASSWORD):
         return await self.submit_form("/sign-in", email=email, password=password)

@@ -3,6 +3,7 @@
 from httpx import ASGITransport, AsyncClient
 
 RECORD_SYSTEM_API_KEY = "test-record-system-api-key"
+METRICS_API_KEY = "test-metrics-api-key"
 
 
 def create_client(app, token=None, base_url="https://gateway.test"):
