@@ -15,9 +15,21 @@ from gateway.logs import configure_logging, log_exception, logger
 from gateway.reports.jobs import add_report_jobs
 from gateway.settings import Settings, load_settings
 
+# Longer than one delivery's timeout. A job that is cancelled after it leaves its message due.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
 
 def log_job_error(event: JobExecutionEvent) -> None:
     log_exception("job_failed", event.exception, job_id=event.job_id)
+
+
+async def stop_scheduler(scheduler: AsyncIOScheduler) -> None:
+    """Let running jobs finish, which `scheduler.shutdown` would cancel."""
+    scheduler.pause()
+    logger.info("worker_stopping")
+    if running_jobs := asyncio.all_tasks() - {asyncio.current_task()}:
+        await asyncio.wait(running_jobs, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+    scheduler.shutdown()
 
 
 async def run_worker(settings: Settings, mail_sender: MailSender | None = None) -> None:
@@ -39,7 +51,7 @@ async def run_worker(settings: Settings, mail_sender: MailSender | None = None) 
     scheduler.start()
     logger.info("worker_started")
     await stop_requested.wait()
-    scheduler.shutdown()
+    await stop_scheduler(scheduler)
     await engine.dispose()
 
 

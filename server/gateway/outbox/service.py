@@ -6,6 +6,7 @@ from datetime import timedelta
 from typing import Any
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.schedulers.base import STATE_RUNNING
 from sqlalchemy import delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
@@ -75,9 +76,15 @@ async def deliver_next_message(connection: AsyncConnection, *, kind: str, delive
     return True
 
 
-async def deliver_due_messages(engine: AsyncEngine, *, kind: str, deliver: Deliver) -> None:
+async def deliver_due_messages(
+    engine: AsyncEngine,
+    *,
+    kind: str,
+    deliver: Deliver,
+    should_continue: Callable[[], bool] = lambda: True,
+) -> None:
     has_more = True
-    while has_more:
+    while has_more and should_continue():
         async with engine.begin() as connection:
             has_more = await deliver_next_message(connection, kind=kind, deliver=deliver)
 
@@ -91,5 +98,10 @@ def add_delivery_job(
         "interval",
         id=f"deliver_{kind}",
         seconds=POLL_INTERVAL_SECONDS,
-        kwargs={"engine": engine, "kind": kind, "deliver": deliver},
+        kwargs={
+            "engine": engine,
+            "kind": kind,
+            "deliver": deliver,
+            "should_continue": lambda: scheduler.state == STATE_RUNNING,
+        },
     )
