@@ -2,13 +2,17 @@
 
 import asyncio
 import json
+import uuid
 
 import typer
 
 from gateway.citizens import revisions
 from gateway.database import open_transaction
+from gateway.devices.models import Device
+from gateway.devices.service import revoke_matching_devices
 from gateway.fhir.commands import commands as fhir_commands
 from gateway.library.commands import commands as library_commands
+from gateway.logs import configure_logging
 from gateway.main import create_api
 from gateway.settings import DatabaseSettings, load_settings
 
@@ -32,6 +36,18 @@ def reset_sync_epoch() -> None:
             return await revisions.reset_sync_epoch(connection)
 
     typer.echo(f"The sync epoch is now {asyncio.run(reset())}.")
+
+
+@app.command()
+def revoke_devices(device_ids: list[uuid.UUID]) -> None:
+    """After a database restore, repeat the revocations that were logged since the backup."""
+
+    async def revoke() -> int:
+        async with open_transaction(load_settings(DatabaseSettings)) as connection:
+            return await revoke_matching_devices(connection, condition=Device.id.in_(device_ids))
+
+    configure_logging()
+    typer.echo(f"Devices revoked: {asyncio.run(revoke())}.")
 
 
 if __name__ == "__main__":

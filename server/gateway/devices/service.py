@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Literal
 
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import ColumnElement, delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from gateway.citizens.revisions import get_citizen_topic, publish_changes
@@ -15,6 +15,7 @@ from gateway.devices.credentials import CredentialClaims, encode_credential
 from gateway.devices.errors import ExpiredCodeError, UnreadableCodeError, UsedCodeError
 from gateway.devices.models import Device, PairingCode
 from gateway.errors import NotFoundError
+from gateway.logs import logger
 from gateway.outbox.service import enqueue_message
 from gateway.settings import Settings
 from gateway.tokens import generate_token, hash_token
@@ -146,15 +147,31 @@ async def get_device(
     return LinkedDevice(**row._asdict())
 
 
+async def revoke_matching_devices(
+    connection: AsyncConnection, *, condition: ColumnElement[bool]
+) -> int:
+    """Revoke the active devices that meet `condition`, and return their count."""
+    result = await connection.execute(
+        update(Device)
+        .where(condition, Device.revoked_at.is_(None))
+        .values(revoked_at=func.now())
+        .returning(Device.id, Device.citizen_id)
+    )
+    devices = result.all()
+    for device in devices:
+        # A database restore undoes the revocation, and the operator repeats it from this line.
+        logger.info("device_revoked", device_id=str(device.id))
+    await publish_changes(
+        connection, topics={get_citizen_topic(device.citizen_id) for device in devices}
+    )
+    return len(devices)
+
+
 async def revoke_devices(
     connection: AsyncConnection, *, citizen_id: str, device_id: uuid.UUID | None = None
 ) -> None:
     """Revoke the citizen's device `device_id`, or all their devices and unused pairing codes."""
-    statement = (
-        update(Device)
-        .where(Device.citizen_id == citizen_id, Device.revoked_at.is_(None))
-        .values(revoked_at=func.now())
-    )
+    condition = Device.citizen_id == citizen_id
     if device_id is None:
         await connection.execute(
             delete(PairingCode).where(
@@ -162,6 +179,5 @@ async def revoke_devices(
             )
         )
     else:
-        statement = statement.where(Device.id == device_id)
-    await connection.execute(statement)
-    await publish_changes(connection, topics=[get_citizen_topic(citizen_id)])
+        condition &= Device.id == device_id
+    await revoke_matching_devices(connection, condition=condition)
