@@ -58,7 +58,9 @@ async def run_page_handler(request: Request, handle_request: RouteHandler) -> Re
     except RequestValidationError:
         return render_error_page(request, status_code=422, code="invalid_request")
     except HTTPException as error:
-        return render_error_page(request, status_code=error.status_code, code="invalid_request")
+        # Starlette raises a 400 for a form that is malformed or past its limits.
+        status_code = 422 if error.status_code == 400 else error.status_code
+        return render_error_page(request, status_code=status_code, code="invalid_request")
 
 
 class PageRoute(APIRoute):
