@@ -22,17 +22,41 @@ const buildSearchText = ({ type, title, issuerName, facilityName, diagnosisCodes
   return normalizeSearchText(parts.join("\n"));
 };
 
-export const getSearchText = (document) => {
-  if (!searchTextCache.has(document)) {
-    searchTextCache.set(document, buildSearchText(document));
-  }
-  return searchTextCache.get(document);
+const buildNoteSearchText = ({ text }) => normalizeSearchText(text);
+
+const cacheSearchText = (item, buildText) => {
+  const text = buildText(item);
+  searchTextCache.set(item, text);
+  return text;
 };
 
-export const filterByText = (documents, query) => {
+export const getSearchText = (document) =>
+  searchTextCache.get(document) ?? cacheSearchText(document, buildSearchText);
+
+export const getNoteSearchText = (note) =>
+  searchTextCache.get(note) ?? cacheSearchText(note, buildNoteSearchText);
+
+/** A document matches if it and the `notes` attached to it contain every word of `query`. */
+export const filterByText = (documents, query, notes = []) => {
   if (!query.trim()) return documents;
   const matchesQuery = createSearchMatcher(query);
-  return documents.filter((document) => matchesQuery(getSearchText(document)));
+  const noteTexts = new Map();
+  for (const note of notes.filter(({ documentId }) => documentId)) {
+    noteTexts.set(
+      note.documentId,
+      `${noteTexts.get(note.documentId) ?? ""}\n${getNoteSearchText(note)}`,
+    );
+  }
+  return documents.filter((document) =>
+    matchesQuery(getSearchText(document) + (noteTexts.get(document.id) ?? "")),
+  );
+};
+
+/** Returns the notes that contain every word of `query`, and none for a blank `query`. */
+export const searchNotes = (notes, query) => {
+  if (!query.trim()) return [];
+  const matchesQuery = createSearchMatcher(query);
+  return notes.filter((note) => matchesQuery(getNoteSearchText(note)));
 };
 
 // A month sorts as the prefix of its days, so a partial date matches any range that it overlaps.

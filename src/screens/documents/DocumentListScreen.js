@@ -12,12 +12,13 @@ import PeriodFilter, { ALL_DATES } from "../../components/documents/PeriodFilter
 import { getDocumentType } from "../../constant/documentTypes";
 import { useLocale } from "../../hooks/useLocale";
 import { useProfile } from "../../hooks/useProfile";
+import { useSearchIndexing } from "../../hooks/useSearchIndexing";
 import {
   selectDocumentsOfType,
   selectIsRecordDownloaded,
 } from "../../store/documents/documentSelectors";
 import { getIssueDate } from "../../utils/dates";
-import { filterByDateRange, filterByText } from "../../utils/documentSearch";
+import { filterByDateRange, filterByText, getSearchText } from "../../utils/documentSearch";
 
 const getIssueYear = (document) => getIssueDate(document).slice(0, 4);
 
@@ -30,6 +31,7 @@ const DocumentListScreen = ({ route }) => {
   const [query, setQuery] = useState("");
   const [period, setPeriod] = useState(ALL_DATES);
 
+  useSearchIndexing(documents, getSearchText);
   const deferredQuery = useDeferredValue(query);
   const documentsInPeriod = useMemo(
     () => filterByDateRange(documents, period),
