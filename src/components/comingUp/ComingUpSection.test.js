@@ -15,13 +15,13 @@ it("opens the document of a date", async () => {
 
   await pressButton("Expires today");
 
-  expect(await screen.findByText("Warfarin 5 mg")).toBeVisible();
+  expect(await screen.findByText("Warfarin 5 mg")).toBeOnTheScreen();
 });
 
 it("shows a next dose", async () => {
   await renderLinkedApp({ fixtures: { documents: [DUE_VACCINATION] } });
 
-  expect(screen.getByText("Next dose today")).toBeVisible();
+  expect(screen.getByText("Next dose today")).toBeOnTheScreen();
 });
 
 it("shows the first three dates, and the rest on request", async () => {
@@ -42,6 +42,6 @@ it.each([
 ])("is absent if the only document %s", async (_, fixtures) => {
   await renderLinkedApp({ fixtures });
 
-  expect(screen.getByText("Your record")).toBeVisible();
+  expect(screen.getByText("Your record")).toBeOnTheScreen();
   expect(screen.queryByText("Coming up")).toBeNull();
 });

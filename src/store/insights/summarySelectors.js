@@ -1,0 +1,70 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { groupBy } from "../../utils/groupBy";
+import { getNameKey } from "../../utils/nameKey";
+import { listConditions, omitRetracted } from "../../utils/summary/clinicalFacts";
+import { listMedicines } from "../../utils/summary/medicines";
+import { selectIsRecordDownloaded } from "../documents/documentSelectors";
+import { selectProfile } from "../profiles/profilesSlice";
+import { selectEntries } from "../userRecords/userRecordSelectors";
+import { selectAnalyteIndex } from "./trendSelectors";
+import { selectValidDocuments, selectValidDocumentsOfType } from "./validDocuments";
+
+const NO_FACTS = [];
+
+const createFactSelector = (listName) => (state, profileId) =>
+  selectProfile(state, profileId)?.clinicalSummary?.[listName] ?? NO_FACTS;
+
+const selectAllergies = createSelector(createFactSelector("allergies"), omitRetracted);
+
+const selectConditions = createSelector(
+  createFactSelector("conditions"),
+  selectValidDocuments,
+  listConditions,
+);
+
+const selectMedicines = createSelector(
+  createFactSelector("medications"),
+  (state, profileId) => selectValidDocumentsOfType(state, profileId, "prescription"),
+  (state, profileId) => selectValidDocumentsOfType(state, profileId, "protocol"),
+  (state, profileId, today) => today,
+  (officialFacts, prescriptions, protocols, today) =>
+    listMedicines({ officialFacts, prescriptions, protocols }, today),
+);
+
+/** Returns the documents of each vaccine, newest first. */
+const selectVaccinations = createSelector(
+  (state, profileId) => selectValidDocumentsOfType(state, profileId, "vaccination"),
+  (documents) => [...groupBy(documents, ({ payload }) => getNameKey(payload.vaccine)).values()],
+);
+
+// One sample can give a series several values, as a glucose tolerance test does.
+const getLatestResults = (series) =>
+  series.filter(({ document }) => document === series[0].document);
+
+const selectLatestResults = createSelector(selectAnalyteIndex, (index) =>
+  index
+    .listSeries()
+    .flatMap(getLatestResults)
+    .sort((first, second) => second.time - first.time),
+);
+
+/** Returns the input of `describeSummary`, for the screen and the PDF alike. */
+export const selectHealthSummary = createSelector(
+  selectAllergies,
+  selectConditions,
+  selectMedicines,
+  selectVaccinations,
+  selectLatestResults,
+  selectEntries,
+  selectIsRecordDownloaded,
+  (allergies, conditions, medicines, vaccinations, labResults, entries, isDownloaded) => ({
+    allergies,
+    conditions,
+    medicines,
+    vaccinations,
+    labResults,
+    entries,
+    isDownloaded,
+  }),
+);
