@@ -159,6 +159,10 @@ describe("iOS project", () => {
     );
   });
 
+  it("closes an attachment's preview in the background", () => {
+    assert.match(readText("ios/Anamna/AppDelegate.swift"), /is QLPreviewController/);
+  });
+
   it("has no push entitlement, nor any other", () => {
     assert.deepEqual(Object.keys(readPlist("Anamna.entitlements")), []);
   });
