@@ -1,3 +1,5 @@
+import { Agent } from "node:http";
+
 import axios from "axios";
 
 import { GATEWAY_URL } from "./environment";
@@ -8,7 +10,9 @@ export const linkHttpClient = async ({ citizenId }) => {
   const payload = await createPairingPayload(citizenId);
   const { deviceCredential } = (await axios.post(`${GATEWAY_URL}/link`, { payload })).data;
   const headers = { Authorization: `Bearer ${deviceCredential}` };
-  return axios.create({ baseURL: GATEWAY_URL, headers });
+  // The gateway may close an idle connection just as a request reuses it.
+  const httpAgent = new Agent({ keepAlive: false });
+  return axios.create({ baseURL: GATEWAY_URL, headers, httpAgent });
 };
 
 /** Links a second phone of the citizen, which writes notes and entries through the API. */

@@ -80,6 +80,8 @@ export const createSimulatedPhone = async (citizen) => {
     deliverRequest: async (index) => {
       if (delayedRequests.length > 0) await send(delayedRequests[index % delayedRequests.length]);
     },
-    deliverAllRequests: () => Promise.all(delayedRequests.map(send)),
+    deliverAllRequests: async () => {
+      for (const config of delayedRequests.toReversed()) await send(config);
+    },
   };
 };
