@@ -1,6 +1,6 @@
 import { cleanup, configure } from "@testing-library/react-native";
 import { format } from "node:util";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { version as reactNativeVersion } from "react-native/package.json";
 
 import { stopAllPhones } from "./phone";
@@ -20,6 +20,12 @@ configure({ asyncUtilTimeout: 20_000 });
 // The app runs in real time against a server, so updates arrive outside any act() scope.
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A native animation never runs under Jest, so a screen that fades in would stay transparent.
+beforeEach(() => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+  AccessibilityInfo.addEventListener.mockReturnValue({ remove: () => {} });
 });
 
 // A warning fails its test. A test that expects one replaces the spy's implementation.

@@ -3,6 +3,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { useTheme } from "react-native-paper";
 import { useSelector } from "react-redux";
 
+import { useReducedMotion } from "../hooks/useReducedMotion";
 import { useSyncTriggers } from "../hooks/useSyncTriggers";
 import { selectIsLinked } from "../store/link/linkSlice";
 import { selectPin } from "../store/lock/lockSlice";
@@ -19,7 +20,8 @@ const selectStage = (state) => {
 };
 
 const RootNavigator = () => {
-  const { dark, colors, animation } = useTheme();
+  const { dark, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const stage = useSelector(selectStage);
   useSyncTriggers();
 
@@ -36,8 +38,7 @@ const RootNavigator = () => {
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
-    // Paper sets the scale to 0 when the user has asked for reduced motion.
-    animation: animation.scale === 0 ? "none" : undefined,
+    animation: isMotionReduced ? "none" : undefined,
   };
 
   // The key discards the navigation state with the stage, so no screen outlives an unlink.

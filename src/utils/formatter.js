@@ -9,10 +9,10 @@ moment.locale("en");
 const DATE_FORMATS = {
   en: { day: "D MMM YYYY", longDay: "D MMMM YYYY", month: "MMMM YYYY", year: "YYYY" },
   bg: {
-    day: "D.MM.YYYY [г.]",
-    longDay: "D MMMM YYYY [г.]",
-    month: "MMMM YYYY [г.]",
-    year: "YYYY [г.]",
+    day: "D.MM.YYYY\u00a0[г.]",
+    longDay: "D MMMM YYYY\u00a0[г.]",
+    month: "MMMM YYYY\u00a0[г.]",
+    year: "YYYY\u00a0[г.]",
   },
 };
 const TIME_FORMAT = "HH:mm";

@@ -5,7 +5,7 @@ it.each([
   ["en", "day", "1 Mar 2025"],
   ["en", "month", "March 2025"],
   ["en", "year", "2025"],
-  ["bg", "month", "март 2025 г."],
+  ["bg", "month", "март 2025\u00a0г."],
 ])(
   "in %s with precision %s, shows midnight UTC in Los Angeles as %s",
   (language, issuedAtPrecision, expectedText) => {

@@ -1,4 +1,7 @@
+import { useSelector } from "react-redux";
+
 import { useLocale } from "../../hooks/useLocale";
+import { selectConfirmedDocumentIds } from "../../store/reports/confirmedReports";
 import { countMarkers } from "../../utils/analytes";
 import { describeStatus } from "../../utils/documentText";
 import StatusBadge from "../common/StatusBadge";
@@ -9,7 +12,9 @@ import ReportBadge from "../reports/ReportBadge";
 const DocumentBadges = ({ document, showsMarkers = false }) => {
   const { t } = useLocale();
   const { status, payload } = document;
-  const hasMarkers = showsMarkers && status !== "cancelled";
+  // A confirmed report overrides the status and the values: the event did not take place.
+  const isReportConfirmed = useSelector(selectConfirmedDocumentIds).has(document.id);
+  const hasMarkers = showsMarkers && status !== "cancelled" && !isReportConfirmed;
   const { outOfRangeCount, flaggedCount } = countMarkers(hasMarkers ? payload.analytes : []);
 
   return (
@@ -21,7 +26,7 @@ const DocumentBadges = ({ document, showsMarkers = false }) => {
         <StatusBadge tone="warning" label={t("analytes.markers.flagged")} />
       )}
       <ReportBadge document={document} />
-      {status !== "" && (
+      {status !== "" && !isReportConfirmed && (
         <StatusBadge
           icon={status === "cancelled" ? "cancel" : undefined}
           {...describeStatus(status, t)}
