@@ -97,7 +97,7 @@ describe("unlinking", () => {
     await setOnline(phone, false);
     await pressButton("Medical notes");
     await pressButton("Add note");
-    await typeText("Note", "Ask about iron");
+    await typeText("Your note", "Ask about iron");
     await pressButton("Save");
     await screen.findByText("Ask about iron");
     await pressButton("Back");
