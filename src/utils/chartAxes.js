@@ -9,7 +9,7 @@ const TIME_STEPS = Object.entries({
   hour: [1, 3, 6, 12],
   day: [1, 2, 4, 7, 14],
   month: [1, 2, 3, 6],
-  year: [1, 2, 5, 10, 20, 50],
+  year: [1, 2, 5, 10, 20, 50, 200, 1000, 5000],
 }).flatMap(([unit, counts]) => counts.map((count) => ({ unit, count })));
 
 /** Returns round values, ascending, whose first and last enclose `values` with a margin. */

@@ -44,7 +44,7 @@ export const getChartLayout = (points, { width, height, timeLabelWidth, getValue
 
   const getX = (time) =>
     plotWidth * Math.min(1, Math.max(0, (time - timeAxis.start) / (timeAxis.end - timeAxis.start)));
-  const getY = (value) => (height * (topValue - value)) / (topValue - bottomValue);
+  const getY = (value) => height * ((topValue - value) / (topValue - bottomValue));
   const lineCount = Math.max(...points.map(({ values }) => values.length));
 
   return {

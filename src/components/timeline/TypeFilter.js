@@ -14,6 +14,7 @@ const TypeFilter = ({ profileId, type, onChange }) => {
     (name) => documentsByType[name] || name === type,
   );
 
+  if (types.length === 0) return null;
   return (
     <ChipRow label={t("timeline.types")}>
       <Chip title={t("timeline.allTypes")} isSelected={!type} onPress={() => onChange(null)} />
