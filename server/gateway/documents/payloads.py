@@ -9,6 +9,13 @@ from gateway.schemas import CalendarDate, Identifier, Name, Schema, Text, UtcDat
 MAX_SAFE_INTEGER = 2**53 - 1
 
 
+def require_number(value: Any) -> Any:
+    """Give one error; the union would first report that `value` is not an integer."""
+    if isinstance(value, bool) or not isinstance(value, int | float):
+        raise ValueError("expected a JSON number")
+    return value
+
+
 def require_number_or_text(value: Any) -> Any:
     if isinstance(value, bool) or not isinstance(value, int | float | str):
         raise ValueError("expected a number or a string")
@@ -17,7 +24,11 @@ def require_number_or_text(value: Any) -> Any:
 
 Integer = Annotated[StrictInt, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 Count = Annotated[StrictInt, Field(ge=0, le=MAX_SAFE_INTEGER)]
-Number = Integer | StrictFloat
+Number = Annotated[Integer | StrictFloat, BeforeValidator(require_number)]
+NonNegativeNumber = Annotated[Integer | StrictFloat, Field(ge=0), BeforeValidator(require_number)]
+Percentage = Annotated[Integer | StrictFloat, Field(ge=0, le=100), BeforeValidator(require_number)]
+NumberOrText = Annotated[Integer | StrictFloat | Text, BeforeValidator(require_number_or_text)]
+DatePrecision = Literal["year", "month", "day"]
 
 
 class Diagnosis(Schema):
@@ -27,7 +38,7 @@ class Diagnosis(Schema):
 
 class ExtraField(Schema):
     label: Name
-    value: Annotated[Number | Text, BeforeValidator(require_number_or_text)]
+    value: NumberOrText
 
 
 class Payload(Schema):
@@ -35,7 +46,7 @@ class Payload(Schema):
     diagnoses: list[Diagnosis] | None = None
     related_document_ids: list[Identifier] | None = None
     extra_fields: list[ExtraField] | None = None
-    issued_at_precision: Literal["year", "month", "day"] | None = None
+    issued_at_precision: DatePrecision | None = None
 
 
 class ExaminationPayload(Payload):
@@ -58,7 +69,7 @@ class ReferralPayload(Payload):
 class PrescriptionItem(Schema):
     medicine_name: Name
     dose: Text | None = None
-    quantity: Annotated[Number, Field(ge=0)] | None = None
+    quantity: NonNegativeNumber | None = None
     quantity_unit: Text | None = None
     dispensed: StrictBool | None = None
 
@@ -81,7 +92,7 @@ class VaccinationPayload(Payload):
 
 class LabAnalyte(Schema):
     name: Name
-    value: Annotated[Number | Text, BeforeValidator(require_number_or_text)]
+    value: NumberOrText
     unit: Text | None = None
     ref_low: Number | None = None
     ref_high: Number | None = None
@@ -118,7 +129,7 @@ class ProtocolPayload(Payload):
 class MedicalExpertisePayload(Payload):
     committee: Text | None = None
     decision: Text | None = None
-    incapacity_percent: Annotated[Number, Field(ge=0, le=100)] | None = None
+    incapacity_percent: Percentage | None = None
     valid_from: CalendarDate | None = None
     valid_until: CalendarDate | None = None
     appeal_deadline: CalendarDate | None = None

@@ -2,6 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StrictBool, TypeAdapter
 
+from gateway.defaults import DEFAULT_IF_EMPTY
 from gateway.documents import payloads
 from gateway.schemas import MAX_BATCH_ITEMS, Identifier, Name, Schema, Text, UtcDatetime
 
@@ -33,8 +34,8 @@ class BaseDocument(Schema):
     issuer_name: Text
     facility_name: Text
     status: Text
-    diagnosis_codes: list[Text] = Field(default_factory=list)
-    attachments: list[Attachment] = Field(
+    diagnosis_codes: Annotated[list[Text], DEFAULT_IF_EMPTY] = Field(default_factory=list)
+    attachments: Annotated[list[Attachment], DEFAULT_IF_EMPTY] = Field(
         default_factory=list, description="Served only; the attachments route adds to it."
     )
     updated_at: UtcDatetime | None = Field(

@@ -3,16 +3,15 @@
 import re
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
-from typing import Annotated, Any, Literal
+from typing import Annotated, Any
 
 from pydantic import PlainValidator
 
+from gateway.documents.payloads import DatePrecision
 from gateway.schemas import convert_to_utc
 
 DATE_PATTERN = re.compile(r"(?P<year>\d{4})(-(?P<month>\d\d)(-(?P<day>\d\d)(?P<time>[T ].+)?)?)?")
 LEAP_SECOND = re.compile(r"(?<=T\d\d:\d\d:)60")
-
-Precision = Literal["year", "month", "day"]
 
 
 @dataclass(frozen=True)
@@ -21,7 +20,7 @@ class PartialDate:
 
     day: date
     instant: datetime
-    precision: Precision | None
+    precision: DatePrecision | None
 
     @property
     def exact_day(self) -> date | None:
@@ -46,7 +45,7 @@ def parse_date(value: Any) -> PartialDate:
         # A time without an offset names no instant, so only its day is kept.
         if instant.tzinfo:
             return PartialDate(day, convert_to_utc(instant), precision=None)
-    precision: Precision = "day" if match["day"] else "month" if match["month"] else "year"
+    precision: DatePrecision = "day" if match["day"] else "month" if match["month"] else "year"
     return PartialDate(day, datetime.combine(day, time(), UTC), precision)
 
 

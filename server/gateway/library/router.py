@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from gateway.database import Connection
+from gateway.defaults import DEFAULT_IF_EMPTY
 from gateway.library import service
 from gateway.library.schemas import LibraryTopicList
 from gateway.schemas import Language
@@ -16,7 +17,7 @@ router = APIRouter(tags=["library"])
 async def list_topics(
     connection: Connection,
     query: Annotated[str, Query(alias="q", max_length=MAX_QUERY_LENGTH)] = "",
-    language: Language = "en",
+    language: Annotated[Language, DEFAULT_IF_EMPTY, Query()] = "en",
 ) -> LibraryTopicList:
     if query.strip():
         topics = await service.search_topics(connection, query=query, language=language)

@@ -3,6 +3,7 @@
 import asyncio
 from functools import partial
 from typing import Any
+from urllib.parse import quote
 
 import httpx
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -24,7 +25,7 @@ async def deliver_report(
 ) -> None:
     report = await get_report(connection, report_id=payload["reportId"])
     async with asyncio.timeout(DELIVERY_TIMEOUT_SECONDS):
-        response = await client.put(report.id, json=report.model_dump(mode="json"))
+        response = await client.put(quote(report.id, safe=""), json=report.model_dump(mode="json"))
     logger.info("report_delivery_response", report_id=report.id, status_code=response.status_code)
     if response.status_code in PERMANENT_STATUS_CODES:
         raise PermanentDeliveryError

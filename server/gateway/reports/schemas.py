@@ -1,7 +1,8 @@
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
+from gateway.documents.payloads import DatePrecision
 from gateway.documents.schemas import DocumentType
 from gateway.schemas import Identifier, Schema, Text, UtcDatetime
 
@@ -10,12 +11,17 @@ MAX_MESSAGE_LENGTH = 5000
 
 # The statuses `draft` and `queued` exist only on the phone.
 ReportStatus = Literal["submitted", "underReview", "resolvedConfirmed", "resolvedRejected"]
-# The id becomes a path segment of the delivery URL, so it has no character that needs escaping.
-ReportId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]+$", max_length=64)]
+
+
+def reject_dot_segment(report_id: str) -> str:
+    """The id becomes a path segment of the delivery URL, where no escaping protects these two."""
+    if report_id in (".", ".."):
+        raise ValueError('expected an id other than "." and ".."')
+    return report_id
 
 
 class ReportSubmission(Schema):
-    id: ReportId
+    id: Annotated[Identifier, AfterValidator(reject_dot_segment)]
     document_id: Identifier
     comment: Annotated[Text, Field(max_length=MAX_COMMENT_LENGTH)] | None = None
 
@@ -35,7 +41,7 @@ class DocumentSnapshot(Schema):
     type: DocumentType
     title: str
     issued_at: UtcDatetime
-    issued_at_precision: Literal["year", "month", "day"] | None = None
+    issued_at_precision: DatePrecision | None = None
     facility_name: str
 
 

@@ -150,3 +150,9 @@ async def test_search_term_is_not_logged(capfd, start_gateway, tls_certificate):
     output = "".join(capfd.readouterr())
     assert "/library" in output
     assert "wheezing" not in output
+
+
+async def test_empty_language_means_english(client):
+    response = await client.get("/library?q=wheezing&language=")
+
+    assert response.json()["items"][0]["title"] == "Asthma"

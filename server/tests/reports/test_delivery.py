@@ -25,10 +25,26 @@ async def get_deliveries(engine):
 
 
 async def attempt_delivery(engine, status_code):
-    transport = httpx.MockTransport(lambda _: httpx.Response(status_code))
+    """Return the requests that the record system received."""
+    requests = []
+
+    def handle_request(request):
+        requests.append(request)
+        return httpx.Response(status_code)
+
+    transport = httpx.MockTransport(handle_request)
     client = httpx.AsyncClient(base_url="https://record-system.test", transport=transport)
     deliver = partial(deliver_report, client=client)
     await deliver_due_messages(engine, kind=REPORT_SUBMITTED_MESSAGE, deliver=deliver)
+    return requests
+
+
+async def test_report_id_is_escaped_in_the_url(phone, engine):
+    await submit_report(phone, "urn:report.1?#")
+
+    [request] = await attempt_delivery(engine, 204)
+
+    assert request.url == "https://record-system.test/urn%3Areport.1%3F%23"
 
 
 @pytest.mark.parametrize("status_code", [200, 201, 204])
