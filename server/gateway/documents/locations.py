@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 
 from sqlalchemy import ARRAY, Text, and_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -38,6 +38,11 @@ class StoredVersion:
         )
 
 
+def ensure_utc(value: datetime | None) -> datetime | None:
+    """asyncpg stores the first and the last instant as infinity, and reads them without a zone."""
+    return value and value.replace(tzinfo=UTC)
+
+
 async def lock_documents(
     connection: AsyncConnection, *, document_ids: Collection[str]
 ) -> dict[str, StoredVersion]:
@@ -59,7 +64,9 @@ async def lock_documents(
         .where(is_any_of(DocumentLocation.id, document_ids))
     )
     return {
-        row.id: StoredVersion(row.profile_id, row.updated_at, row.deleted_at, row.body)
+        row.id: StoredVersion(
+            row.profile_id, ensure_utc(row.updated_at), ensure_utc(row.deleted_at), row.body
+        )
         for row in result
     }
 

@@ -119,3 +119,12 @@ async def test_batch_of_501_documents_is_rejected(record_system):
 
     assert response.status_code == 422
     assert "500" in response.json()["message"]
+
+
+@pytest.mark.parametrize("updated_at", ["0001-01-01T00:00:00Z", "9999-12-31T23:59:59.999999Z"])
+async def test_repeat_with_extreme_update_time_is_unchanged(family, record_system, updated_at):
+    await record_system.ingest_documents(build_document(updatedAt=updated_at))
+
+    result = await record_system.ingest_documents(build_document(updatedAt=updated_at))
+
+    assert result["unchangedCount"] == 1
