@@ -11,6 +11,7 @@ import asyncpg
 from fastapi import Depends, Request
 from sqlalchemy import (
     ARRAY,
+    AdaptedConnection,
     BigInteger,
     ColumnElement,
     DateTime,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     any_,
+    event,
     exc,
     literal,
 )
@@ -30,6 +32,8 @@ from gateway.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Frees a connection whose server vanished without closing it, as in a failover.
+STATEMENT_TIMEOUT_SECONDS = 60
 # Failures that a retry can overcome: a lost connection, a write to a standby, a deadlock,
 # exhausted resources, a shutdown or cancellation, and an I/O error.
 TRANSIENT_SQLSTATE_PREFIXES = ("08", "25006", "40", "53", "57", "58")
@@ -68,12 +72,22 @@ def build_upsert(model: type[Base], *updated_columns: str) -> Insert:
     )
 
 
-def create_database_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
-    return create_async_engine(
+def abort_connection(connection: AdaptedConnection, *_: object) -> None:
+    """The pool's own way to close it would wait forever for a server that does not answer."""
+    connection.driver_connection.terminate()
+
+
+def create_database_engine(
+    settings: DatabaseSettings, *, has_statement_timeout: bool = True, **options: Any
+) -> AsyncEngine:
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the URL, because SQLAlchemy's dialect does not accept `sslmode`.
         async_creator=partial(
-            asyncpg.connect, settings.database_url, timeout=CONNECT_TIMEOUT_SECONDS
+            asyncpg.connect,
+            settings.database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=STATEMENT_TIMEOUT_SECONDS if has_statement_timeout else None,
         ),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -82,12 +96,14 @@ def create_database_engine(settings: DatabaseSettings, **options: Any) -> AsyncE
         hide_parameters=True,
         **options,
     )
+    event.listen(engine.sync_engine, "invalidate", abort_connection)
+    return engine
 
 
 @asynccontextmanager
 async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncConnection]:
     """Run one transaction on an engine of its own, for migrations and commands."""
-    engine = create_database_engine(settings)
+    engine = create_database_engine(settings, has_statement_timeout=False)
     try:
         async with engine.begin() as connection:
             yield connection

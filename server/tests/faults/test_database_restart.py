@@ -1,9 +1,16 @@
 """Every fixture here uses a cluster of this module's own."""
 
-import pytest
+import asyncio
+import os
+import signal
 
+import pytest
+from sqlalchemy import func, select
+
+from gateway import database
 from tests.faults.cluster import Cluster
-from tests.faults.workload import EXPECTED_COUNTS, count_stored_writes
+from tests.faults.workload import EXPECTED_COUNTS, TIMEOUT_SECONDS, count_stored_writes
+from tests.support.clients import create_client
 from tests.support.databases import migrate_database
 from tests.support.factories import build_document
 from tests.support.processes import wait_until
@@ -55,3 +62,19 @@ async def test_worker_delivers_again_after_a_restart(
     await record_system.delete("/documents/doc-1")
 
     await wait_until(lambda: not attachment_path.exists())
+
+
+async def test_connection_to_an_unresponsive_server_is_replaced(build_app, monkeypatch):
+    monkeypatch.setattr(database, "STATEMENT_TIMEOUT_SECONDS", 2)
+    app = build_app(database_pool_size=1)
+    async with app.state.engine.connect() as connection:
+        backend_pid = await connection.scalar(select(func.pg_backend_pid()))
+
+    os.kill(backend_pid, signal.SIGSTOP)
+    try:
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            responses = [await create_client(app).get("/health/ready") for _ in range(2)]
+    finally:
+        os.kill(backend_pid, signal.SIGCONT)
+
+    assert [response.status_code for response in responses] == [503, 200]
