@@ -1,15 +1,36 @@
 """Reads documents."""
 
-import json
 from collections.abc import Collection
 
-from sqlalchemy import select
+from pydantic_core import to_json
+from sqlalchemy import Text, and_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from gateway.database import is_any_of
 from gateway.documents.models import Document
 from gateway.documents.schemas import DocumentType, RecordDocument, document_adapter
 from gateway.errors import NotFoundError
+
+DOCUMENT_TYPE = bindparam("document_type", type_=Text)
+IS_REQUESTED = and_(
+    Document.profile_id == bindparam("profile_id"),
+    DOCUMENT_TYPE.is_(None) | (Document.type == DOCUMENT_TYPE),
+)
+PAGE_ROWS = (
+    select(Document.id, Document.revision, Document.body)
+    .where(IS_REQUESTED, Document.revision > bindparam("since"))
+    .order_by(Document.revision)
+    .limit(bindparam("limit"))
+    .subquery()
+)
+# PostgreSQL joins the bodies and returns bytes, so Python neither decodes nor loops over them.
+JOINED_BODIES = func.string_agg(PAGE_ROWS.c.body, ",").aggregate_order_by(PAGE_ROWS.c.revision)
+PAGE = select(
+    func.convert_to(JOINED_BODIES, "UTF8").label("items_json"),
+    func.array_agg(PAGE_ROWS.c.id).filter(PAGE_ROWS.c.body.is_(None)).label("deleted_ids"),
+    func.max(PAGE_ROWS.c.revision).label("last_revision"),
+).subquery()
+PAGE_QUERY = select(PAGE, exists().where(IS_REQUESTED, Document.revision > PAGE.c.last_revision))
 
 
 async def get_document_page_json(
@@ -20,31 +41,22 @@ async def get_document_page_json(
     document_type: DocumentType | None,
     since: int,
     limit: int,
-) -> str:
+) -> bytes:
     """Return a `DocumentPage` as JSON, joined from the stored bodies without parsing them.
 
     `profile_revision` must have been read before this call: every change up to it is then
     visible here, so the last page can move the cursor to it.
     """
-    statement = (
-        select(Document.id, Document.revision, Document.body)
-        .where(Document.profile_id == profile_id, Document.revision > since)
-        .order_by(Document.revision)
-        .limit(limit + 1)
+    result = await connection.execute(
+        PAGE_QUERY,
+        {"profile_id": profile_id, "document_type": document_type, "since": since, "limit": limit},
     )
-    if document_type is not None:
-        statement = statement.where(Document.type == document_type)
-    rows = (await connection.execute(statement)).all()
-
-    has_more = len(rows) > limit
-    rows = rows[:limit]
-    last_revision = rows[-1].revision if rows else 0
-    next_cursor = last_revision if has_more else max(last_revision, profile_revision)
-    items = ",".join([body for _, _, body in rows if body is not None])
-    deleted_ids = [document_id for document_id, _, body in rows if body is None]
-    return (
-        f'{{"items":[{items}],"deletedIds":{json.dumps(deleted_ids)},'
-        f'"nextCursor":{next_cursor},"hasMore":{json.dumps(has_more)}}}'
+    items_json, deleted_ids, last_revision, has_more = result.one()
+    return b'{"items":[%b],"deletedIds":%b,"nextCursor":%d,"hasMore":%b}' % (
+        items_json or b"",
+        to_json(deleted_ids or []),
+        last_revision if has_more else max(last_revision or 0, profile_revision),
+        to_json(has_more),
     )
 
 

@@ -3,7 +3,21 @@
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, Row, and_, cast, func, or_, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    Row,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
@@ -18,47 +32,43 @@ from gateway.reports.models import Report
 
 MAX_LISTED_COUNT = 200
 
+CITIZEN_ID = bindparam("citizen_id", type_=Text)
+PROFILE_IDS = bindparam("profile_ids", type_=ARRAY(Text))
+# A scalar subquery: PostgreSQL plans an EXISTS under OR as a scan of every document.
+IS_DOCUMENT_PRESENT = (
+    select(Document.body.is_not(None))
+    .where(Document.profile_id == Notification.profile_id, Document.id == Notification.document_id)
+    .scalar_subquery()
+)
+# The three sources of a citizen's notifications. The last also needs an authorized profile.
+IS_PERSONAL = Notification.citizen_id == CITIZEN_ID
+IS_BROADCAST = Notification.citizen_id.is_(None) & Notification.profile_id.is_(None)
+IS_FOR_READERS = Notification.citizen_id.is_(None) & (
+    Notification.document_id.is_(None) | IS_DOCUMENT_PRESENT
+)
 
-def build_audience_conditions(
-    citizen_id: str, profile_ids: Collection[str]
-) -> list[ColumnElement[bool]]:
-    """Return one condition for each source of the citizen's notifications."""
-    is_shared = Notification.citizen_id.is_(None)
-    # A scalar subquery: PostgreSQL plans an EXISTS under OR as a scan of every document.
-    is_document_present = (
-        select(Document.body.is_not(None))
-        .where(
-            Document.profile_id == Notification.profile_id, Document.id == Notification.document_id
-        )
-        .scalar_subquery()
+
+def select_newest(*conditions: ColumnElement[bool]) -> Select[Any]:
+    return (
+        select(Notification)
+        .where(*conditions)
+        .order_by(Notification.sequence_number.desc())
+        .limit(MAX_LISTED_COUNT)
     )
-    is_target_present = Notification.document_id.is_(None) | is_document_present
-    return [
-        Notification.citizen_id == citizen_id,
-        and_(is_shared, Notification.profile_id.is_(None)),
-        *(
-            and_(is_shared, Notification.profile_id == profile_id, is_target_present)
-            for profile_id in profile_ids
-        ),
-    ]
 
 
-async def list_notifications(
-    connection: AsyncConnection, *, citizen_id: str, profile_ids: Collection[str]
-) -> list[schemas.Notification]:
-    # One limited index scan per source, so that the cost does not grow with the record.
+def build_list_query() -> Select[*tuple[Any, ...]]:
+    # One limited index scan per source and profile, so that the cost does not grow with the record.
+    profiles = func.unnest(PROFILE_IDS).table_valued("id").render_derived()
+    by_profile = select_newest(IS_FOR_READERS, Notification.profile_id == profiles.c.id).lateral()
     newest_by_source = union_all(
-        *(
-            select(Notification)
-            .where(condition)
-            .order_by(Notification.sequence_number.desc())
-            .limit(MAX_LISTED_COUNT)
-            for condition in build_audience_conditions(citizen_id, profile_ids)
-        )
+        select_newest(IS_PERSONAL),
+        select_newest(IS_BROADCAST),
+        select(by_profile).join_from(profiles, by_profile, true()),
     )
     newest = aliased(Notification, newest_by_source.subquery())
     document_json = cast(Document.body, JSON)
-    result = await connection.execute(
+    return (
         select(
             newest,
             func.coalesce(Document.type, Report.document_snapshot["type"].as_string()).label(
@@ -69,7 +79,7 @@ async def list_notifications(
             Report.document_snapshot["title"].as_string().label("report_title"),
             Report.status_history,
             NotificationRead.citizen_id.is_not(None).label("is_read"),
-            select(Citizen.language).where(Citizen.id == citizen_id).label("language"),
+            select(Citizen.language).where(Citizen.id == CITIZEN_ID).label("language"),
         )
         .outerjoin(
             Document,
@@ -79,12 +89,24 @@ async def list_notifications(
         .outerjoin(
             NotificationRead,
             and_(
-                NotificationRead.citizen_id == citizen_id,
+                NotificationRead.citizen_id == CITIZEN_ID,
                 NotificationRead.notification_id == newest.id,
             ),
         )
         .order_by(newest.sequence_number.desc())
         .limit(MAX_LISTED_COUNT)
+    )
+
+
+# Built once, because building it takes longer than running it.
+LIST_QUERY = build_list_query()
+
+
+async def list_notifications(
+    connection: AsyncConnection, *, citizen_id: str, profile_ids: Collection[str]
+) -> list[schemas.Notification]:
+    result = await connection.execute(
+        LIST_QUERY, {"citizen_id": citizen_id, "profile_ids": list(profile_ids)}
     )
     return [
         schemas.Notification(
@@ -126,8 +148,11 @@ async def mark_notifications_read(
     result = await connection.scalars(
         select(Notification.id).where(
             is_any_of(Notification.id, notification_ids),
-            or_(*build_audience_conditions(citizen_id, profile_ids)),
-        )
+            IS_PERSONAL
+            | IS_BROADCAST
+            | (IS_FOR_READERS & is_any_of(Notification.profile_id, profile_ids)),
+        ),
+        {"citizen_id": citizen_id},
     )
     rows = [{"citizen_id": citizen_id, "notification_id": visible_id} for visible_id in result]
     if rows:
