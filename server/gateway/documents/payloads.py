@@ -99,6 +99,9 @@ class LabAnalyte(Schema):
     ref_text: Text | None = None
     lab_flag: Literal["low", "high", "abnormal"] | None = None
     loinc_code: Text | None = None
+    source_id: Identifier | None = Field(
+        default=None, description="The imported Observation, which alone can replace this value."
+    )
 
 
 class LabResultPayload(Payload):

@@ -19,6 +19,8 @@ from gateway.fhir.mappers.medication_statement import map_medication_statement
 from gateway.fhir.mappers.service_request import map_service_request
 from gateway.fhir.patient import require_patient
 from gateway.fhir.phrases import Translator
+from gateway.fhir.resources import get_retraction_reason
+from gateway.fhir.sample_merging import ObservationVersions
 from gateway.fhir.schemas import SkippedResources
 
 DocumentMapper = Callable[[Entry, MappingContext], RecordDocument]
@@ -44,8 +46,9 @@ class Conversion:
     facts: dict[str, dict[str, ClinicalFact]] = field(default_factory=dict)
     retracted_document_ids: set[str] = field(default_factory=set)
     retracted_source_ids: set[str] = field(default_factory=set)
-    # The names of the retracted analytes, by the id of each document made for a sampling time.
-    samples: dict[str, set[str]] = field(default_factory=dict)
+    # The documents that were made for a sampling time.
+    sample_ids: set[str] = field(default_factory=set)
+    observation_versions: ObservationVersions = field(default_factory=dict)
     skipped: list[SkippedResources] = field(default_factory=list)
 
 
@@ -62,18 +65,24 @@ def add_documents(
 
 def add_samples(conversion: Conversion, context: MappingContext) -> None:
     for key, entries in lab_result.group_by_sampling_time(context).items():
-        document_id = context.build_id(key)
         with context.track_outcome():
+            document_id = context.build_id(key)
             document = lab_result.map_sample(entries, context)
             updated_at = max(filter(None, (entry.updated_at for entry in entries)), default=None)
             conversion.documents[document_id] = document.model_copy(
                 update={"id": document_id, "updated_at": updated_at}
             )
-        conversion.samples[document_id] = {
-            name
-            for entry in filter(context.is_retracted, entries)
-            for name in lab_result.list_analyte_names(entry, context)
-        }
+            conversion.sample_ids.add(document_id)
+
+
+def get_observation_versions(context: MappingContext) -> ObservationVersions:
+    """A retraction has no `updated_at`, so that it applies to any stored version."""
+    imported = set(context.imported_entries)
+    return {
+        context.get_id(entry): entry.updated_at if entry in imported else None
+        for entry in context.list_entries("Observation")
+        if entry in imported or context.is_retracted(entry) or get_retraction_reason(entry)
+    }
 
 
 def add_facts(conversion: Conversion, context: MappingContext) -> None:
@@ -109,6 +118,7 @@ def convert_bundle(content: bytes, holder: RecordHolder) -> Conversion:
     lab_result.skip_retracted_members(context)
     add_documents(conversion, lab_result.list_panels(context), lab_result.map_panel, context)
     add_samples(conversion, context)
+    conversion.observation_versions = get_observation_versions(context)
     add_facts(conversion, context)
     conversion.skipped = context.list_skipped()
     return conversion

@@ -61,6 +61,11 @@ class Element(BaseModel):
     )
 
 
+class BackboneElement(Element):
+    # R4 forbids processing an element whose modifier extensions are not understood.
+    modifier_extension: tuple[()] = ()
+
+
 class Coding(Element):
     system: String = ""
     code: String = ""
@@ -92,7 +97,8 @@ class CodeableConcept(Element):
         return self.display or self.first_code
 
     def has_code(self, *codes: str) -> bool:
-        return any(coding.code.lower() in codes for coding in self.coding)
+        """Also match the text, which is all that some sources send of a status."""
+        return self.text.lower() in codes or any(item.code.lower() in codes for item in self.coding)
 
     def find_code(self, system: re.Pattern[str]) -> str | None:
         codes = (coding.code for coding in self.coding if system.search(coding.system))

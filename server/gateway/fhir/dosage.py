@@ -6,6 +6,7 @@ from babel.dates import get_day_names
 from babel.units import format_unit
 
 from gateway.fhir.datatypes import (
+    BackboneElement,
     Code,
     CodeableConcept,
     Element,
@@ -32,6 +33,8 @@ DURATION_UNITS = {
     "mo": "duration-month",
     "a": "duration-year",
 }
+# The phrases of these events do not say which way an offset counts.
+OFFSET_EVENT_PHRASES = {"hs": "before_bedtime", "wake": "after_waking"}
 
 
 class TimingRepeat(Element):
@@ -51,12 +54,13 @@ class TimingRepeat(Element):
     bounds_period: Period = Period()
 
 
-class Timing(Element):
+class Timing(BackboneElement):
     repeat: TimingRepeat = TimingRepeat()
     code: CodeableConcept = CodeableConcept()
 
 
 class DoseAndRate(Element):
+    type: CodeableConcept = CodeableConcept()
     dose_quantity: Quantity = Quantity()
     dose_range: Range = Range()
     rate_quantity: Quantity = Quantity()
@@ -64,13 +68,14 @@ class DoseAndRate(Element):
     rate_ratio: Ratio = Ratio()
 
 
-class Dosage(Element):
+class Dosage(BackboneElement):
     text: String = ""
     patient_instruction: String = ""
     additional_instruction: tuple[CodeableConcept, ...] = ()
     timing: Timing = Timing()
     as_needed_boolean: bool = False
     as_needed_codeable_concept: CodeableConcept | None = None
+    site: CodeableConcept = CodeableConcept()
     route: CodeableConcept = CodeableConcept()
     dose_and_rate: tuple[DoseAndRate, ...] = ()
     max_dose_per_period: Ratio = Ratio()
@@ -91,7 +96,9 @@ def format_count(count: int, max_count: int | None, translator: Translator) -> s
 
 def describe_frequency(repeat: TimingRepeat, translator: Translator) -> str:
     if repeat.period is None:
-        return format_count(repeat.frequency, None, translator) if repeat.frequency else ""
+        if not repeat.frequency:
+            return ""
+        return format_count(repeat.frequency, repeat.frequency_max, translator)
     # Without a frequency, the listed times say how often the event occurs within the period.
     has_listed_times = bool(repeat.when or repeat.time_of_day or repeat.day_of_week)
     frequency = repeat.frequency or (None if has_listed_times else 1)
@@ -108,13 +115,20 @@ def describe_frequency(repeat: TimingRepeat, translator: Translator) -> str:
     )
 
 
+def describe_event(code: str, offset_minutes: int, translator: Translator) -> str:
+    # "MORN.early" and "MORN.late" are both in the morning.
+    event = translator.translate_code("when", code.partition(".")[0])
+    if not offset_minutes:
+        return event
+    if code in OFFSET_EVENT_PHRASES:
+        event = translator.translate(OFFSET_EVENT_PHRASES[code])
+    return f"{format_duration(offset_minutes, 'min', translator)} {event}"
+
+
 def describe_timing(timing: Timing, translator: Translator) -> str:
     repeat, bounds = timing.repeat, timing.repeat.bounds_duration
     day_names = get_day_names(locale=translator.language)
-    # "MORN.early" and "MORN.late" are both in the morning.
-    events = [translator.translate_code("when", code.partition(".")[0]) for code in repeat.when]
-    if repeat.offset:
-        events = [f"{format_duration(repeat.offset, 'min', translator)} {item}" for item in events]
+    events = [describe_event(code, repeat.offset, translator) for code in repeat.when]
     duration = repeat.bounds_range.display
     if bounds.value is not None:
         duration = format_duration(bounds.value, bounds.code or bounds.unit, translator)
@@ -133,7 +147,12 @@ def describe_timing(timing: Timing, translator: Translator) -> str:
 
 
 def describe_structured_dosage(dosage: Dosage, translator: Translator) -> str:
-    dose = dosage.dose_and_rate[0] if dosage.dose_and_rate else DoseAndRate()
+    # The ordered dose is the one to take; a calculated one, such as mg/kg, only explains it.
+    dose = min(
+        dosage.dose_and_rate,
+        key=lambda item: item.type.has_code("calculated"),
+        default=DoseAndRate(),
+    )
     amount = dose.dose_quantity.display or dose.dose_range.display
     if amount and not (dose.dose_quantity.unit_display or dose.dose_range.high.unit_display):
         amount = translator.translate("dose", amount=amount)
@@ -146,6 +165,7 @@ def describe_structured_dosage(dosage: Dosage, translator: Translator) -> str:
             dose.rate_quantity.display or dose.rate_range.display or dose.rate_ratio.display,
             describe_timing(dosage.timing, translator),
             dosage.route.display,
+            dosage.site.display,
             f"{as_needed} ({condition.display})" if condition and condition.display else as_needed,
             max_dose and translator.translate("at_most", amount=max_dose),
         ]

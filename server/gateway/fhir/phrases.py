@@ -83,6 +83,8 @@ PHRASES = {
     "in_total": ("{times} in total", "общо {times}"),
     "at_most": ("at most {amount}", "най-много {amount}"),
     "as_needed": ("as needed", "при нужда"),
+    "before_bedtime": ("before bedtime", "преди лягане"),
+    "after_waking": ("after waking", "след събуждане"),
     "per_s": ("a second", "в секунда"),
     "per_min": ("a minute", "в минута"),
     "per_h": ("an hour", "на час"),

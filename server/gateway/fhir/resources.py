@@ -8,6 +8,7 @@ from pydantic import ValidationError, ValidationInfo, model_validator
 from gateway.fhir.bundle import Entry
 from gateway.fhir.datatypes import (
     Annotation,
+    BackboneElement,
     Code,
     CodeableConcept,
     Element,
@@ -39,15 +40,12 @@ def get_retraction_reason(entry: Entry) -> SkipReason | None:
     return next(filter(None, (RETRACTION_REASONS.get(item.lower()) for item in statuses)), None)
 
 
-class Resource(Element):
+class Resource(BackboneElement):
     @classmethod
     def parse(cls, entry: Entry) -> Self:
         """Validate `entry`, or raise `SkippedResourceError` if it must not be read as fact."""
         if reason := get_retraction_reason(entry):
             raise SkippedResourceError(reason)
-        # R4 forbids processing a resource whose modifier extensions are not understood.
-        if entry.data.get("modifierExtension"):
-            raise SkippedResourceError(SkipReason.MODIFIER_EXTENSION)
         try:
             return cls.model_validate(entry.data, context=entry)
         except ValidationError as error:
@@ -64,6 +62,8 @@ class Resource(Element):
 
 def convert_validation_error(error: ValidationError) -> SkippedResourceError:
     first_error = error.errors()[0]
+    if "modifierExtension" in first_error["loc"]:
+        return SkippedResourceError(SkipReason.MODIFIER_EXTENSION)
     path = ".".join(map(str, first_error["loc"]))
     return SkippedResourceError(SkipReason.INVALID, f"{path}: {first_error['msg']}")
 

@@ -13,7 +13,7 @@ from gateway.documents import ingestion
 from gateway.documents.locations import lock_documents
 from gateway.fhir.conversion import Conversion, convert_bundle
 from gateway.fhir.phrases import Translator
-from gateway.fhir.sample_merging import merge_sample
+from gateway.fhir.sample_merging import find_stored_sample_ids, merge_sample
 from gateway.fhir.schemas import ImportResult
 from gateway.schemas import MAX_BATCH_ITEMS
 
@@ -33,16 +33,21 @@ async def import_bundle(
     holder = await get_record_holder(connection, citizen_id=citizen_id)
     conversion = await run_in_threadpool(convert_bundle, content, holder)
     documents, retracted_ids = dict(conversion.documents), set(conversion.retracted_document_ids)
+    sample_ids = conversion.sample_ids.union(
+        await find_stored_sample_ids(
+            connection, profile_id=holder.profile_id, versions=conversion.observation_versions
+        )
+    )
 
     # Every id is locked in one call, before the first batch locks the profile.
     stored_versions = await lock_documents(
-        connection, document_ids=[*documents, *retracted_ids, *conversion.samples]
+        connection, document_ids=[*documents, *retracted_ids, *sample_ids]
     )
-    for document_id, retracted_names in conversion.samples.items():
+    for document_id in sorted(sample_ids):
         merged = merge_sample(
             stored_versions[document_id],
             documents.get(document_id),
-            retracted_names=retracted_names,
+            versions=conversion.observation_versions,
             general_title=Translator(holder.language).translate("labResult"),
         )
         if merged:

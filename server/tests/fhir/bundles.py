@@ -8,6 +8,7 @@ from gateway.fhir.conversion import convert_bundle
 
 TIME = "2025-03-04T11:12:00+02:00"
 UTC_TIME = "2025-03-04T09:12:00Z"
+OLDER, NEWER = "2025-03-05T10:00:00Z", "2025-03-06T10:00:00Z"
 SUBJECT = {"reference": "Patient/maria"}
 ICD_10 = "http://hl7.org/fhir/sid/icd-10"
 SNOMED = "http://snomed.info/sct"

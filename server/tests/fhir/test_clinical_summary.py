@@ -1,11 +1,20 @@
 import pytest
 
+from gateway.fhir.mappers.allergy_intolerance import EXPOSURE_RISK_URL
 from tests.fhir.bundles import SNOMED, build_concept, build_resource, convert_facts, list_skips
 from tests.support.factories import build_citizen
 
 PENICILLIN = build_resource("AllergyIntolerance")
 LATEX = build_resource("AllergyIntolerance", id="2", code={"text": "Latex"})
 REFUTED = {"verificationStatus": build_concept("refuted")}
+
+
+def build_exposure_risk(risk_code):
+    parts = [
+        {"url": "substance", "valueCodeableConcept": {"text": "Latex"}},
+        {"url": "exposureRisk", "valueCodeableConcept": build_concept(risk_code)},
+    ]
+    return {"code": None, "extension": [{"url": EXPOSURE_RISK_URL, "extension": parts}]}
 
 
 @pytest.fixture
@@ -44,6 +53,7 @@ def test_allergy_has_risk_and_reaction():
         ({"code": build_concept("7980")}, "Name not recorded (code 7980)"),
         ({"code": None, "reaction": [{"substance": {"text": "Egg"}}]}, "Egg"),
         ({"code": {"text": "Egg\ud800"}}, "Egg"),
+        (build_exposure_risk("known-reaction-risk"), "Latex"),
         ({"reaction": "rash"}, "Penicillin"),
         ({"modifierExtension": [{"url": "urn:x"}]}, "Penicillin"),
         ({"clinicalStatus": build_concept("resolved")}, "Penicillin"),
@@ -69,8 +79,10 @@ def test_contained_allergy_is_listed():
             {"code": build_concept("716186003", system=SNOMED)},
             "absenceStatement",
         ),
+        ("AllergyIntolerance", build_exposure_risk("no-known-reaction-risk"), "absenceStatement"),
         ("Condition", {"verificationStatus": build_concept("entered-in-error")}, "enteredInError"),
         ("Condition", {"clinicalStatus": build_concept("resolved")}, "notActive"),
+        ("Condition", {"clinicalStatus": {"text": "Resolved"}}, "notActive"),
         ("Condition", {"clinicalStatus": None, "abatementString": "In 2010"}, "notActive"),
         ("MedicationStatement", {"status": "not-taken"}, "notDone"),
     ],

@@ -63,10 +63,9 @@ def test_snomed_diagnosis_has_name_and_no_icd_code():
     )
 
 
-def test_provisional_diagnosis_is_marked():
-    document = convert_document(
-        ENCOUNTER, {**ASTHMA, "verificationStatus": build_concept("provisional")}
-    )
+@pytest.mark.parametrize("status", [build_concept("provisional"), {"text": "Provisional"}])
+def test_provisional_diagnosis_is_marked(status):
+    document = convert_document(ENCOUNTER, {**ASTHMA, "verificationStatus": status})
 
     assert document["payload"]["diagnoses"][0]["name"] == "Asthma (not confirmed)"
     assert document["diagnosisCodes"] == []
@@ -229,10 +228,32 @@ def test_referenced_medication_names_prescription(medication, expected_name):
         (build_timing(period=1, periodUnit="d", when=["MORN", "HS"]), "In the morning, at bedtime"),
         (build_timing(dayOfWeek=["mon"], timeOfDay=["08:00:00"]), "Monday, 08:00"),
         (build_timing(boundsDuration={"value": 7, "code": "d"}), "For 7 days"),
+        (build_timing(frequency=2, frequencyMax=3), "2–3 times"),
+        (build_timing(when=["HS"], offset=30), "30 minutes before bedtime"),
+        (build_timing(when=["AC"], offset=15), "15 minutes before meals"),
+        ({"site": {"text": "Left eye"}}, "Left eye"),
+        (
+            {
+                "doseAndRate": [
+                    {
+                        "type": build_concept("calculated"),
+                        "doseQuantity": build_quantity(10, "mg/kg"),
+                    },
+                    {"type": build_concept("ordered"), "doseQuantity": build_quantity(200, "mg")},
+                ]
+            },
+            "200 mg",
+        ),
     ],
 )
 def test_dosage_is_written_as_text(dosage, expected_dose):
     assert convert_dose(dosage) == expected_dose
+
+
+def test_modifier_extension_on_dosage_skips_request():
+    request = {**REQUEST, "dosageInstruction": [{"modifierExtension": [{"url": "urn:x"}]}]}
+
+    assert list_skips(request) == [("MedicationRequest", "modifierExtension", 1)]
 
 
 def test_dosage_is_in_citizens_language():

@@ -3,19 +3,19 @@ import json
 
 import pytest
 
-from tests.fhir.bundles import build_concept, build_quantity, build_resource, encode_bundle
+from tests.fhir.bundles import (
+    NEWER,
+    OLDER,
+    build_concept,
+    build_resource,
+    encode_bundle,
+)
 from tests.support.processes import run_module
 
-OLDER, NEWER = "2025-03-05T10:00:00Z", "2025-03-06T10:00:00Z"
 RECORD = [
     build_resource(resource_type)
     for resource_type in ("Encounter", "Immunization", "Observation", "AllergyIntolerance", "Claim")
 ]
-IRON = build_resource("Observation", id="2", code={"text": "Iron"}, note=[{"text": "Fasting"}])
-
-
-def list_values(document):
-    return [(analyte["name"], analyte["value"]) for analyte in document["payload"]["analytes"]]
 
 
 async def test_response_counts_imported_and_skipped_resources(import_bundle):
@@ -125,61 +125,6 @@ async def test_malformed_version_leaves_stored_document(import_bundle, get_docum
     await import_bundle(build_resource("Encounter", period={"start": "yesterday"}))
 
     assert len(await get_documents()) == 1
-
-
-@pytest.mark.parametrize("timestamp", [OLDER, NEWER])
-async def test_values_of_one_sample_accumulate_over_bundles(
-    import_bundle, get_documents, timestamp
-):
-    await import_bundle(build_resource("Observation"), timestamp=NEWER)
-
-    await import_bundle(IRON, timestamp=timestamp)
-
-    [document] = await get_documents()
-    assert list_values(document) == [("Hemoglobin", 112), ("Iron", 112)]
-    assert document["title"] == "Laboratory results"
-
-
-async def test_repeated_part_of_sample_changes_nothing(import_bundle):
-    await import_bundle(IRON)
-    await import_bundle(build_resource("Observation"))
-
-    assert (await import_bundle(IRON))["unchangedCount"] == 1
-
-
-@pytest.mark.parametrize(("timestamp", "expected_value"), [(NEWER, 121), (OLDER, 112)])
-async def test_only_newer_bundle_corrects_value_of_sample(
-    import_bundle, get_documents, timestamp, expected_value
-):
-    await import_bundle(build_resource("Observation"), IRON, timestamp=NEWER)
-
-    corrected = build_resource("Observation", valueQuantity=build_quantity(121))
-    await import_bundle(corrected, timestamp=timestamp)
-
-    [document] = await get_documents()
-    assert list_values(document) == [("Hemoglobin", expected_value), ("Iron", 112)]
-
-
-async def test_retracted_components_leave_their_sample(import_bundle, get_documents):
-    components = [{"code": {"text": "Protein"}, "valueString": "Trace"}]
-    urine_test = build_resource("Observation", valueQuantity=None, component=components)
-    await import_bundle(urine_test)
-
-    await import_bundle({**urine_test, "status": "entered-in-error"})
-
-    assert await get_documents() == []
-
-
-async def test_retracted_value_leaves_its_sample(import_bundle, get_documents):
-    await import_bundle(build_resource("Observation"), IRON)
-
-    await import_bundle({**IRON, "status": "entered-in-error"})
-
-    [document] = await get_documents()
-    assert (list_values(document), document["payload"]["extraFields"]) == (
-        [("Hemoglobin", 112)],
-        [],
-    )
 
 
 @pytest.mark.parametrize(

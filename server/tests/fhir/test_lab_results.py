@@ -25,6 +25,7 @@ def build_panel(panel_id, *member_ids, **overrides):
 
 def convert_analyte(**overrides):
     [analyte] = convert_document(build_resource("Observation", **overrides))["payload"]["analytes"]
+    del analyte["sourceId"]
     return analyte
 
 
@@ -197,7 +198,14 @@ def test_report_without_any_result_is_skipped():
     assert list_skips(REPORT) == [("DiagnosticReport", "noResult", 1)]
 
 
-@pytest.mark.parametrize("others", [[], [{**IRON, "valueQuantity": {"value": "1,5"}}]])
+@pytest.mark.parametrize(
+    "others",
+    [
+        [],
+        [{**IRON, "valueQuantity": {"value": "1,5"}}],
+        [{**IRON, "valueQuantity": None, "dataAbsentReason": {"text": "Hemolysed"}}],
+    ],
+)
 def test_report_says_how_many_results_are_missing(others):
     report = {**REPORT, "result": [*REPORT["result"], build_reference("Observation/2")]}
 

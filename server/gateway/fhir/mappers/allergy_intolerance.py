@@ -22,9 +22,13 @@ from gateway.fhir.mappers.documents import get_name, reject_absence_statement
 from gateway.fhir.parsing import get_object, get_objects, get_string
 from gateway.fhir.phrases import Translator
 from gateway.fhir.resources import RETRACTION_REASONS, Resource
+from gateway.fhir.schemas import SkipReason
 
 CLINICAL_STATUSES = ("active", "inactive", "resolved")
 MAX_NARRATIVE_LENGTH = 500
+EXPOSURE_RISK_URL = (
+    "http://hl7.org/fhir/StructureDefinition/allergyintolerance-substanceExposureRisk"
+)
 
 
 class Reaction(Element):
@@ -34,7 +38,14 @@ class Reaction(Element):
     severity: Code = ""
 
 
+class Extension(Element):
+    url: String = ""
+    value_codeable_concept: CodeableConcept = CodeableConcept()
+    extension: tuple["Extension", ...] = ()
+
+
 class AllergyIntolerance(Resource):
+    extension: tuple[Extension, ...] = ()
     code: CodeableConcept = CodeableConcept()
     clinical_status: CodeableConcept = CodeableConcept()
     verification_status: CodeableConcept = CodeableConcept()
@@ -42,6 +53,20 @@ class AllergyIntolerance(Resource):
     criticality: Code = ""
     reaction: tuple[Reaction, ...] = ()
     note: tuple[Annotation, ...] = ()
+
+
+def require_allergen(allergy: AllergyIntolerance) -> CodeableConcept:
+    """R4's substanceExposureRisk extension replaces `code`, and can state that there is no risk."""
+    parts = {
+        part.url: part.value_codeable_concept
+        for extension in allergy.extension
+        if extension.url == EXPOSURE_RISK_URL
+        for part in extension.extension
+    }
+    if parts.get("exposureRisk", CodeableConcept()).has_code("no-known-reaction-risk"):
+        raise SkippedResourceError(SkipReason.ABSENCE_STATEMENT)
+    reject_absence_statement(allergy.code)
+    return parts.get("substance", allergy.code)
 
 
 def read_narrative(entry: Entry) -> str:
@@ -76,10 +101,10 @@ def map_allergy_intolerance(entry: Entry, context: MappingContext) -> ClinicalFa
             raise
         return map_unreadable_allergy(entry, translator)
 
-    reject_absence_statement(allergy.code)
+    allergen = require_allergen(allergy)
     substances = join_displays(reaction.substance for reaction in allergy.reaction)
-    display = allergy.code.display or substances
-    name = display or get_name(allergy.code, translator) or translator.translate("unnamed_allergy")
+    display = allergen.display or substances
+    name = display or get_name(allergen, translator) or translator.translate("unnamed_allergy")
     status = next(filter(allergy.clinical_status.has_code, CLINICAL_STATUSES), None)
     if allergy.verification_status.has_code("unconfirmed"):
         name = translator.translate("unconfirmed", name=name)

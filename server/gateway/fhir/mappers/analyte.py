@@ -4,8 +4,8 @@ import re
 from typing import Any
 
 from gateway.fhir.datatypes import (
+    BackboneElement,
     CodeableConcept,
-    Element,
     Integer,
     Period,
     Quantity,
@@ -40,7 +40,7 @@ class ReferenceRange(Range):
 
     @property
     def is_normal(self) -> bool:
-        return self.type is None or self.type.has_code("normal") or self.type.text == "Normal"
+        return self.type is None or self.type.has_code("normal")
 
     def can_mark(self, quantity: Quantity) -> bool:
         """Return whether comparing `quantity` with the limits needs no assumption."""
@@ -54,7 +54,7 @@ class ReferenceRange(Range):
         )
 
 
-class Measurement(Element):
+class Measurement(BackboneElement):
     code: CodeableConcept = CodeableConcept()
     value_quantity: Quantity = Quantity()
     value_integer: Integer | None = None

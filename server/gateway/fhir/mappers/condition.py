@@ -75,7 +75,7 @@ def map_condition(entry: Entry, context: MappingContext) -> ClinicalFact:
     # With no clinical status, only a problem that is tied to no visit and has not ended is listed.
     has_ended = any(element.startswith("abatement") for element in entry.data)
     is_listed = not (
-        condition.clinical_status.first_code or has_ended or condition.encounter.target
+        condition.clinical_status.display_or_code or has_ended or condition.encounter.target
     )
     if not (is_active or is_listed):
         raise SkippedResourceError(SkipReason.NOT_ACTIVE)

@@ -1,17 +1,12 @@
 """A lab result, from a DiagnosticReport, a panel, or the Observations of one sampling time."""
 
 from collections import defaultdict
-from contextlib import suppress
-from typing import TypeVar
-
-from pydantic import ValidationError
 
 from gateway.documents.schemas import RecordDocument
 from gateway.fhir.bundle import Entry
 from gateway.fhir.context import MappingContext, list_targets
 from gateway.fhir.datatypes import CodeableConcept, String, join_displays
 from gateway.fhir.errors import SkippedResourceError
-from gateway.fhir.mappers.analyte import get_analyte_name
 from gateway.fhir.mappers.documents import (
     build_document,
     build_extra_fields,
@@ -39,8 +34,6 @@ LABORATORY_CATEGORIES = {
 }
 IMAGING_CATEGORIES = {"rad", "ct", "cus", "nmr", "nms", "rus", "rx", "vus", "xrc", "lp29684-5"}
 LOINC_LABORATORY_REPORT = "11502-2"
-
-LabResourceT = TypeVar("LabResourceT", bound=LabResource)
 
 
 class DiagnosticReport(LabResource):
@@ -146,7 +139,10 @@ def map_panel(entry: Entry, context: MappingContext) -> RecordDocument:
 def map_sample(entries: list[Entry], context: MappingContext) -> RecordDocument:
     results = ResultSet(context)
     for entry in entries:
+        start_index = len(results.analytes)
         results.add_entry(entry)
+        for analyte in results.analytes[start_index:]:
+            analyte["source_id"] = context.get_id(entry)
     return build_lab_result(
         entries[0],
         DiagnosticReport(),
@@ -195,24 +191,8 @@ def list_panels(context: MappingContext) -> list[Entry]:
 def group_by_sampling_time(context: MappingContext) -> dict[str, list[Entry]]:
     groups = defaultdict(list)
     for entry in filter(is_laboratory_observation, list_unreported_observations(context)):
-        observation = read_unchecked(LabResource, entry)
+        observation = LabResource.parse_or_empty(entry)
         date = observation.sampled_at or observation.issued
         key = f"{date.instant} {date.precision}" if date else context.get_id(entry)
         groups[f"sample {key}"].append(entry)
     return groups
-
-
-def list_analyte_names(entry: Entry, context: MappingContext) -> list[str]:
-    observation = read_unchecked(Observation, entry)
-    prefix = observation.value_codeable_concept.display
-    return [
-        get_analyte_name(observation, "", context.translator),
-        *(get_analyte_name(item, prefix, context.translator) for item in observation.component),
-    ]
-
-
-def read_unchecked(model: type[LabResourceT], entry: Entry) -> LabResourceT:
-    """Unlike `parse`, read an Observation that was retracted too, to find it in its sample."""
-    with suppress(ValidationError):
-        return model.model_validate(entry.data, context=entry)
-    return model()

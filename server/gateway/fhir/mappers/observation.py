@@ -69,6 +69,7 @@ class LabResource(ClinicalResource):
 class Observation(LabResource, Measurement):
     component: tuple[Measurement, ...] = ()
     has_member: tuple[Reference, ...] = ()
+    data_absent_reason: CodeableConcept | None = None
 
 
 def list_category_codes(entry: Entry) -> set[str]:
@@ -147,6 +148,8 @@ class ResultSet:
             self.add_measurement(component, prefix, "")
         self.add_references(observation.has_member, prefix, depth + 1)
         if len(self.analytes) == analyte_count:
+            if observation.data_absent_reason and not observation.has_member:
+                self.missing_count += 1
             raise SkippedResourceError(SkipReason.NO_RESULT)
         self.observations.append(observation)
 
