@@ -4,7 +4,7 @@ from typing import Any
 
 
 class JsonLinesFile:
-    """An append-only list that outlives a restart, and that another process can read."""
+    """An append-only list that persists across restarts, and that another process can read."""
 
     def __init__(self, path: Path) -> None:
         self.path = path

@@ -3,7 +3,7 @@
 import random
 from collections.abc import Callable
 from datetime import date, datetime, timedelta
-from typing import Any
+from typing import Any, NamedTuple
 
 from dev.demo_data.documents import Document, build_document
 from dev.demo_data.yaml_files import generate_certificate, parse_relative_time, read_yaml_file
@@ -17,7 +17,7 @@ LARGE_RECORD_DAYS = 30 * 365
 OPEN_DOCUMENT_DAYS = 30
 CANCELLED_FRACTION = 0.02
 
-SOURCE = read_yaml_file("cases.yaml")
+CASE_DATA = read_yaml_file("cases.yaml")
 
 
 def build_examination(case: Case, _: date, generator: random.Random) -> Fields:
@@ -49,7 +49,7 @@ def build_prescription(case: Case, issue_date: date, generator: random.Random) -
 
 
 def build_vaccination(_: Case, issue_date: date, generator: random.Random) -> Fields:
-    vaccine = generator.choice(SOURCE["vaccines"])
+    vaccine = generator.choice(CASE_DATA["vaccines"])
     return {
         **vaccine,
         "title": f"{vaccine['targetDisease']} vaccination",
@@ -113,17 +113,24 @@ def build_care_plan(case: Case, issue_date: date, _: random.Random) -> Fields:
     }
 
 
-# For each type: its builder, its weight in the large record, and its status when new and when old.
-DOCUMENT_TYPES: dict[str, tuple[Callable[[Case, date, random.Random], Fields], int, str, str]] = {
-    "examination": (build_examination, 260, "completed", "completed"),
-    "referral": (build_referral, 120, "active", "completed"),
-    "prescription": (build_prescription, 300, "active", "dispensed"),
-    "vaccination": (build_vaccination, 10, "completed", "completed"),
-    "labResult": (build_lab_result, 280, "final", "final"),
-    "hospitalStay": (build_hospital_stay, 10, "completed", "completed"),
-    "protocol": (build_protocol, 8, "approved", "expired"),
-    "medicalExpertise": (build_expertise, 6, "effective", "effective"),
-    "longTermCare": (build_care_plan, 6, "active", "completed"),
+class DocumentTemplate(NamedTuple):
+    build_fields: Callable[[Case, date, random.Random], Fields]
+    # The type's relative frequency in the large record.
+    weight: int
+    new_status: str
+    old_status: str
+
+
+TEMPLATES_BY_TYPE = {
+    "examination": DocumentTemplate(build_examination, 260, "completed", "completed"),
+    "referral": DocumentTemplate(build_referral, 120, "active", "completed"),
+    "prescription": DocumentTemplate(build_prescription, 300, "active", "dispensed"),
+    "vaccination": DocumentTemplate(build_vaccination, 10, "completed", "completed"),
+    "labResult": DocumentTemplate(build_lab_result, 280, "final", "final"),
+    "hospitalStay": DocumentTemplate(build_hospital_stay, 10, "completed", "completed"),
+    "protocol": DocumentTemplate(build_protocol, 8, "approved", "expired"),
+    "medicalExpertise": DocumentTemplate(build_expertise, 6, "effective", "effective"),
+    "longTermCare": DocumentTemplate(build_care_plan, 6, "active", "completed"),
 }
 
 
@@ -137,31 +144,34 @@ def generate_document(
 ) -> Document:
     """Generate a document whose content depends only on the arguments; it is new by default."""
     generator = random.Random(document_id)
-    case = generator.choice(SOURCE["cases"])
-    build_fields, _, new_status, _ = DOCUMENT_TYPES[document_type]
+    case = generator.choice(CASE_DATA["cases"])
+    template = TEMPLATES_BY_TYPE[document_type]
     entry = {
         "id": document_id,
         "type": document_type,
         "issuedAt": issued_at,
-        "status": status or new_status,
-        "issuer": generator.choice(SOURCE["labs" if document_type == "labResult" else "doctors"]),
+        "status": status or template.new_status,
+        "issuer": generator.choice(
+            CASE_DATA["labs" if document_type == "labResult" else "doctors"]
+        ),
         "diagnoses": case["diagnoses"],
-        **build_fields(case, issued_at.date(), generator),
+        **template.build_fields(case, issued_at.date(), generator),
     }
     return build_document(profile_id=profile_id, entry=entry)
 
 
 def generate_large_record() -> list[Document]:
     generator = random.Random(LARGE_PROFILE_ID)
-    weights = [weight for _, weight, _, _ in DOCUMENT_TYPES.values()]
-    document_types = generator.choices(list(DOCUMENT_TYPES), weights, k=LARGE_DOCUMENT_COUNT)
+    weights = [template.weight for template in TEMPLATES_BY_TYPE.values()]
+    document_types = generator.choices(list(TEMPLATES_BY_TYPE), weights, k=LARGE_DOCUMENT_COUNT)
     yesterday_morning = parse_relative_time("-1d 06:00")
     documents = []
     for index, document_type in enumerate(document_types):
-        _, _, new_status, old_status = DOCUMENT_TYPES[document_type]
+        template = TEMPLATES_BY_TYPE[document_type]
         age_days = generator.randrange(LARGE_RECORD_DAYS)
-        status = new_status if age_days < OPEN_DOCUMENT_DAYS else old_status
-        if old_status in {"completed", "dispensed"} and generator.random() < CANCELLED_FRACTION:
+        status = template.new_status if age_days < OPEN_DOCUMENT_DAYS else template.old_status
+        is_cancellable = template.old_status in {"completed", "dispensed"}
+        if is_cancellable and generator.random() < CANCELLED_FRACTION:
             status = "cancelled"
         offset = timedelta(days=-age_days, minutes=generator.randrange(9 * 60))
         documents.append(

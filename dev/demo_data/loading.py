@@ -1,4 +1,4 @@
-"""Sends the demo data through the record system's API. A repeat only brings the dates forward."""
+"""Sends the demo data through the record system's API. A repeat only updates the dates."""
 
 from typing import Any
 

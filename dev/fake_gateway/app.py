@@ -5,7 +5,13 @@ from typing import Any
 
 from fastapi import FastAPI
 
-from dev.fake_gateway import citizen_routes, record_routes, updates_route
+from dev.fake_gateway import (
+    notification_routes,
+    record_routes,
+    report_routes,
+    sync_route,
+    updates_route,
+)
 from dev.fake_gateway.faults import FaultMiddleware
 from dev.fake_gateway.scenario import Scenario
 from dev.fake_gateway.schemas import ScenarioState
@@ -14,9 +20,8 @@ from gateway.error_handlers import add_error_handlers
 
 def create_phone_app() -> FastAPI:
     app = FastAPI(openapi_url=None)
-    app.include_router(record_routes.router)
-    app.include_router(citizen_routes.router)
-    app.include_router(updates_route.router)
+    for module in (record_routes, notification_routes, report_routes, sync_route, updates_route):
+        app.include_router(module.router)
     add_error_handlers(app)
     return app
 

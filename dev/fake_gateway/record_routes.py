@@ -64,7 +64,8 @@ async def list_documents(
     versions.sort(key=lambda version: version.revision)
     page = versions[: min(limit, scenario.state.page_size)]
     has_more = len(page) < len(versions)
-    documents = [version.item for version in page if version.item]
+    profile_revision = scenario.profile_revisions.get(profile_id, 0)
+    documents = [version.document for version in page if version.document]
     return DocumentPage(
         items=[
             # Like the gateway, serve both lists even if the fixture omits them.
@@ -74,10 +75,8 @@ async def list_documents(
             for item in documents
             if document_type in (None, item.type)
         ],
-        deleted_ids=[version.id for version in page if not version.item],
-        next_cursor=page[-1].revision
-        if has_more
-        else scenario.profile_revisions.get(profile_id, 0),
+        deleted_ids=[version.id for version in page if not version.document],
+        next_cursor=page[-1].revision if has_more else profile_revision,
         has_more=has_more,
     )
 
@@ -95,13 +94,15 @@ async def download_attachment(
 
 
 @router.get("/library")
-async def list_topics(scenario: CurrentScenario, q: str = "") -> LibraryTopicList:
+async def list_topics(
+    scenario: CurrentScenario, query: Annotated[str, Query(alias="q")] = ""
+) -> LibraryTopicList:
     """Match by substring, in the order of the fixtures."""
-    query = q.strip().casefold()
+    substring = query.strip().casefold()
     return LibraryTopicList(
         items=[
             topic
             for topic in scenario.state.topics
-            if query in " ".join([topic.title, topic.summary, *topic.codes]).casefold()
+            if substring in " ".join([topic.title, topic.summary, *topic.codes]).casefold()
         ]
     )

@@ -19,11 +19,11 @@ REPORT_FIXTURES = {"reports", "document_ids_with_open_report", "document_ids_wit
 
 @dataclass
 class DocumentVersion:
-    """The latest write of a document; `item` is None for a tombstone."""
+    """The latest write of a document; `document` is None for a tombstone."""
 
     id: str
     revision: int
-    item: RecordDocument | None
+    document: RecordDocument | None
 
 
 class Scenario:

@@ -1,4 +1,4 @@
-"""The app applies the same rules; tests/contacts/contact_cases.json holds both to them."""
+"""The app applies the same rules; tests/contacts/contact_cases.json tests both."""
 
 import re
 import unicodedata
@@ -10,7 +10,7 @@ from gateway.schemas import Schema, Text, UtcDatetime
 
 MAX_INPUT_LENGTH = 320
 MAX_EMAIL_LENGTH = 254
-# Zero-width and direction marks, which come along with a value copied from an address book.
+# Zero-width and direction marks, which are included in a value copied from an address book.
 INVISIBLE_CHARACTERS = re.compile("[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
 # "(0)" is the national prefix, which is not dialed after a country code.
 PHONE_SEPARATORS = re.compile("\\(0\\)|[ \t\r\n()./\u2010-\u2015\u2212-]")

@@ -70,7 +70,7 @@ class Entry:
 
     @property
     def source_key(self) -> str:
-        """What names this resource in every export from its source."""
+        """The key that identifies this resource in every export from its source."""
         if self.container:
             return f"{self.bundle.get_unique_key(self.container)}#{self.id or self.path}"
         if RESTFUL_URL.fullmatch(self.full_url):
@@ -82,11 +82,11 @@ class Entry:
             # The reports of one order can share an identifier, and differ in code.
             parts = [self.type, self.data["identifier"], self.data.get("code")]
             return json.dumps(parts, sort_keys=True)
-        return self.address
+        return self.bundle_key
 
     @property
-    def address(self) -> str:
-        """What names this resource in this bundle. Entries that share it are versions."""
+    def bundle_key(self) -> str:
+        """The key of this resource within this bundle. Entries that share it are versions."""
         if self.full_url or self.id:
             return f"{self.type} {self.full_url} {self.id}"
         return json.dumps(self.data, sort_keys=True)
@@ -158,7 +158,7 @@ class Bundle:
 
     def get_unique_key(self, entry: Entry) -> str:
         key = entry.source_key
-        return key if self.source_key_counts[key] <= 1 else f"{key} {entry.address}"
+        return key if self.source_key_counts[key] <= 1 else f"{key} {entry.bundle_key}"
 
 
 def get_subject(entry: Entry) -> JsonObject:
@@ -170,11 +170,11 @@ def select_latest_versions(entries: list[Entry]) -> tuple[list[Entry], list[Entr
     latest: dict[str, Entry] = {}
     duplicates = []
     for entry in entries:
-        kept = latest.setdefault(entry.address, entry)
+        kept = latest.setdefault(entry.bundle_key, entry)
         if kept is entry:
             continue
         # Without dates the first one stays: a history bundle lists the newest version first.
         if entry.updated_at and kept.updated_at and entry.updated_at > kept.updated_at:
-            latest[entry.address], entry = entry, kept
+            latest[entry.bundle_key], entry = entry, kept
         duplicates.append(entry)
     return list(latest.values()), duplicates

@@ -1,4 +1,4 @@
-"""What the mappers share during one import, and the account of each entry's outcome."""
+"""The state that the mappers share during one import, including each entry's outcome."""
 
 import base64
 import hashlib

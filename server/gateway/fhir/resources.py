@@ -98,7 +98,7 @@ class Reference(Element):
 
 
 class NamedResource(Resource):
-    """Any resource that is shown by its name alone: a person, a place, a medicine or a finding."""
+    """Any resource that is shown by its name alone: a person, facility, medicine or finding."""
 
     resource_type: String = ""
     name: String | tuple[HumanName, ...] = ""

@@ -57,7 +57,7 @@ async def import_bundle(
 
     changes = []
     pending = list(documents.values())
-    # In batches, so that serializing a large record does not hold up the event loop.
+    # In batches, so that serializing a large record does not block the event loop.
     for start in range(0, len(pending), MAX_BATCH_ITEMS):
         batch = pending[start : start + MAX_BATCH_ITEMS]
         changes += await ingestion.ingest_documents(connection, documents=batch)

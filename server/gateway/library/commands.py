@@ -27,9 +27,9 @@ def import_topics(
     except InvalidTopicsError as error:
         raise SystemExit(f"{error}\nThe library is unchanged.") from None
 
-    async def replace() -> set[str]:
+    async def run_import() -> set[str]:
         async with open_transaction(load_settings(DatabaseSettings)) as connection:
             return await replace_topics(connection, topics=topics)
 
-    removed_ids = asyncio.run(replace())
+    removed_ids = asyncio.run(run_import())
     typer.echo(f"Topics imported: {len(topics)}. Topics removed: {len(removed_ids)}.")

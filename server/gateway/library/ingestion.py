@@ -14,7 +14,7 @@ async def replace_topics(
     connection: AsyncConnection, *, topics: Sequence[TopicDefinition]
 ) -> set[str]:
     """Make `topics` the whole library, and return the ids of the topics that this removes."""
-    # The lock serializes imports. Searches go on, and see the previous library until the commit.
+    # The lock serializes imports. Searches continue, and see the previous library until the commit.
     await connection.execute(text(f"LOCK TABLE {Topic.__tablename__} IN EXCLUSIVE MODE"))
     await connection.execute(delete(SearchTerm))
     previous_ids = set(await connection.scalars(delete(Topic).returning(Topic.id)))
@@ -24,7 +24,7 @@ async def replace_topics(
     )
     for topic in topics:
         await insert_search_terms(connection, topic=topic)
-    # Until autovacuum's next run, the planner would take the tables for empty and scan them.
+    # Until autovacuum's next run, the planner would assume empty tables and scan them.
     await connection.execute(text(f"ANALYZE {Topic.__tablename__}, {SearchTerm.__tablename__}"))
     return previous_ids - {topic.id for topic in topics}
 

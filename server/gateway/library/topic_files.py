@@ -13,7 +13,7 @@ BUNDLED_TOPICS_DIRECTORY = Path(__file__).parent / "topics"
 
 
 class InvalidTopicsError(Exception):
-    """The message has one line for each fault."""
+    """The message has one line for each error."""
 
 
 def read_topics(path: Path) -> list[TopicDefinition]:
@@ -23,13 +23,13 @@ def read_topics(path: Path) -> list[TopicDefinition]:
         raise InvalidTopicsError(f"{path}: the directory has no .json file")
 
     topics = [topic for file_path in file_paths for topic in read_topic_file(file_path)]
-    faults = [
+    messages = [
         f"{path}: id: {count} topics have the id {topic_id!r}"
         for topic_id, count in Counter(topic.id for topic in topics).items()
         if count > 1
     ]
-    if faults:
-        raise InvalidTopicsError("\n".join(faults))
+    if messages:
+        raise InvalidTopicsError("\n".join(messages))
     return topics
 
 
@@ -48,5 +48,5 @@ def read_topic_file(path: Path) -> list[TopicDefinition]:
             describe_validation_error({**item, "loc": ("body", *item["loc"])}, content)
             for item in error.errors()
         ]
-        faults = [f"{path}: {item.path}: {item.message}" for item in field_errors]
-        raise InvalidTopicsError("\n".join(faults)) from None
+        messages = [f"{path}: {item.path}: {item.message}" for item in field_errors]
+        raise InvalidTopicsError("\n".join(messages)) from None

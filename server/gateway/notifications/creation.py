@@ -22,7 +22,7 @@ from gateway.notifications.schemas import SystemNotification
 from gateway.reports.schemas import PublicControlReport
 
 
-def describe_document_change(change: DocumentChange) -> dict[str, Any]:
+def build_notification_row(change: DocumentChange) -> dict[str, Any]:
     document, previous = change.document, change.previous
     values = {
         "id": str(uuid.uuid4()),
@@ -45,7 +45,7 @@ async def notify_document_changes(
     """Ingestion has incremented the profiles' revisions, which makes the phones pull these."""
     if changes:
         await connection.execute(
-            insert(Notification), [describe_document_change(change) for change in changes]
+            insert(Notification), [build_notification_row(change) for change in changes]
         )
 
 

@@ -99,13 +99,13 @@ def encode_bundle(*items, patient=None, **overrides):
     return json.dumps(bundle).encode()
 
 
-def convert(*items, language="en", **options):
+def convert_resources(*items, language="en", **options):
     holder = RecordHolder("p-maria", date(1989, 3, 6), language)
     return convert_bundle(encode_bundle(*items, **options), holder)
 
 
 def convert_documents(*items, **options):
-    documents = convert(*items, **options).documents.values()
+    documents = convert_resources(*items, **options).documents.values()
     return [document.model_dump(mode="json", exclude_unset=True) for document in documents]
 
 
@@ -116,9 +116,12 @@ def convert_document(*items, **options):
 
 def convert_facts(list_name, *items):
     return [
-        fact.model_dump(exclude_none=True) for fact in convert(*items).facts[list_name].values()
+        fact.model_dump(exclude_none=True)
+        for fact in convert_resources(*items).facts[list_name].values()
     ]
 
 
 def list_skips(*items):
-    return [(skip.resource_type, skip.reason, skip.count) for skip in convert(*items).skipped]
+    return [
+        (skip.resource_type, skip.reason, skip.count) for skip in convert_resources(*items).skipped
+    ]

@@ -8,9 +8,9 @@ from tests.fhir.bundles import (
     UTC_TIME,
     build_reference,
     build_resource,
-    convert,
     convert_document,
     convert_documents,
+    convert_resources,
     encode_bundle,
     list_skips,
 )
@@ -151,13 +151,13 @@ def test_date_keeps_its_precision(value, expected_issued_at, expected_precision)
 )
 def test_second_patient_rejects_bundle(item):
     with pytest.raises(SeveralPatientsError):
-        convert(item)
+        convert_resources(item)
 
 
 @pytest.mark.parametrize("birth_date", ["1989-03-07", "1989-04", "1990", "06.03.1989"])
 def test_contradicting_birth_date_rejects_bundle(birth_date):
     with pytest.raises(PatientMismatchError):
-        convert(patient=build_resource("Patient", birthDate=birth_date))
+        convert_resources(patient=build_resource("Patient", birthDate=birth_date))
 
 
 @pytest.mark.parametrize("birth_date", ["1989-03", "1989", None])

@@ -19,19 +19,19 @@ def build_exposure_risk(risk_code):
 
 @pytest.fixture
 def get_facts(phone):
-    async def get(list_name="allergies"):
+    async def list_facts(list_name="allergies"):
         profile = (await phone.get("/profiles")).json()["items"][0]
         return [(fact["name"], fact["detail"]) for fact in profile["clinicalSummary"][list_name]]
 
-    return get
+    return list_facts
 
 
 @pytest.fixture
 def enrol_allergy(family, record_system):
-    async def enrol(**allergy):
+    async def enrol_citizen(**allergy):
         await record_system.enrol_citizens(build_citizen(clinicalSummary={"allergies": [allergy]}))
 
-    return enrol
+    return enrol_citizen
 
 
 def test_allergy_has_risk_and_reaction():

@@ -10,12 +10,12 @@ from tests.support.processes import run_module
 
 @pytest.fixture
 def write_topics(tmp_path):
-    def write(*topics, encoding="utf-8"):
+    def write_file(*topics, encoding="utf-8"):
         path = tmp_path / "topics.json"
         path.write_text(json.dumps({"topics": topics}, ensure_ascii=False), encoding=encoding)
         return path
 
-    return write
+    return write_file
 
 
 @pytest.fixture

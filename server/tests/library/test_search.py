@@ -114,7 +114,9 @@ async def test_query_past_the_limit_is_rejected(client):
 async def test_blank_query_lists_every_topic_by_title(client):
     items = (await client.get("/library", params={"q": " "})).json()["items"]
 
-    assert [item["title"] for item in items] == sorted(t["texts"]["en"]["title"] for t in TOPICS)
+    assert [item["title"] for item in items] == sorted(
+        topic["texts"]["en"]["title"] for topic in TOPICS
+    )
 
 
 async def test_topic_is_served_in_the_requested_language(client):

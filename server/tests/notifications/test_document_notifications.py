@@ -58,14 +58,15 @@ async def test_backfill_notifies_no_one(phone, record_system):
 
 
 @pytest.mark.parametrize(
-    ("citizen_id", "count"), [("c-maria", 1), ("c-ivan", 1), ("c-nikola", 1), ("c-georgi", 0)]
+    ("citizen_id", "expected_count"),
+    [("c-maria", 1), ("c-ivan", 1), ("c-nikola", 1), ("c-georgi", 0)],
 )
 async def test_childs_document_reaches_the_child_and_each_parent(
-    family, link_phone, record_system, citizen_id, count
+    family, link_phone, record_system, citizen_id, expected_count
 ):
     await record_system.ingest_documents(build_document(profileId="p-nikola"))
 
-    assert len(await get_notifications(await link_phone(citizen_id))) == count
+    assert len(await get_notifications(await link_phone(citizen_id))) == expected_count
 
 
 async def test_deleted_document_leaves_no_notification(phone, record_system):

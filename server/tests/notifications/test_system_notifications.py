@@ -6,22 +6,29 @@ from tests.support.factories import build_citizen
 from tests.support.notifications import TEXTS, get_notifications, send_system_notification
 
 
-async def test_broadcast_is_one_row_that_everyone_sees(phone, link_phone, record_system, engine):
+async def test_broadcast_is_one_row(family, record_system, engine):
     await send_system_notification(record_system)
 
     async with engine.connect() as connection:
         assert await connection.scalar(select(func.count(Notification.id))) == 1
-    assert len(await get_notifications(phone)) == 1
-    assert len(await get_notifications(await link_phone("c-georgi"))) == 1
 
 
-@pytest.mark.parametrize(("citizen_id", "count"), [("c-maria", 1), ("c-nikola", 1), ("c-ivan", 0)])
+@pytest.mark.parametrize("citizen_id", ["c-maria", "c-georgi"])
+async def test_broadcast_reaches_everyone(family, link_phone, record_system, citizen_id):
+    await send_system_notification(record_system)
+
+    assert len(await get_notifications(await link_phone(citizen_id))) == 1
+
+
+@pytest.mark.parametrize(
+    ("citizen_id", "expected_count"), [("c-maria", 1), ("c-nikola", 1), ("c-ivan", 0)]
+)
 async def test_message_reaches_its_citizen_and_their_parents(
-    phone, record_system, citizen_id, count
+    phone, record_system, citizen_id, expected_count
 ):
     await send_system_notification(record_system, citizenId=citizen_id)
 
-    assert len(await get_notifications(phone)) == count
+    assert len(await get_notifications(phone)) == expected_count
 
 
 @pytest.mark.parametrize(

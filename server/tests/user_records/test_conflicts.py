@@ -18,21 +18,21 @@ async def base_revision(phone):
 
 @pytest.fixture
 def edit_note(phone, base_revision):
-    async def edit(installation_id, sequence_number, text, **overrides):
+    async def push_edit(installation_id, sequence_number, text, **overrides):
         fields = {"baseRevision": base_revision, "sequenceNumber": sequence_number, **overrides}
         change = build_note_change(text, **fields)
         return await post_sync(phone, change, installation_id=installation_id)
 
-    return edit
+    return push_edit
 
 
 @pytest.fixture
 def delete_note(phone, base_revision):
-    async def delete(installation_id, sequence_number):
+    async def push_deletion(installation_id, sequence_number):
         change = build_deletion(baseRevision=base_revision, sequenceNumber=sequence_number)
         return await post_sync(phone, change, installation_id=installation_id)
 
-    return delete
+    return push_deletion
 
 
 async def test_edit_of_current_revision_replaces_note(edit_note):

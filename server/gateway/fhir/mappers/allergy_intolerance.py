@@ -18,7 +18,7 @@ from gateway.fhir.datatypes import (
     join_notes,
 )
 from gateway.fhir.errors import SkippedResourceError
-from gateway.fhir.mappers.documents import get_name, reject_absence_statement
+from gateway.fhir.mappers.names import get_name, reject_absence_statement
 from gateway.fhir.parsing import get_object, get_objects, get_string
 from gateway.fhir.phrases import Translator
 from gateway.fhir.resources import RETRACTION_REASONS, Resource

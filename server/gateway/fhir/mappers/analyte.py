@@ -16,7 +16,8 @@ from gateway.fhir.datatypes import (
     join_distinct,
 )
 from gateway.fhir.dates import FhirDate
-from gateway.fhir.mappers.documents import get_name, omit_empty
+from gateway.fhir.mappers.documents import omit_empty
+from gateway.fhir.mappers.names import get_name
 from gateway.fhir.phrases import Translator
 
 LOINC_SYSTEM = re.compile(r"loinc\.org|^urn:oid:2\.16\.840\.1\.113883\.6\.1$")

@@ -17,13 +17,12 @@ from gateway.fhir.dates import FhirDate
 from gateway.fhir.dosage import Timing, describe_timing
 from gateway.fhir.mappers.condition import map_diagnoses
 from gateway.fhir.mappers.documents import (
-    REQUEST_STATUSES,
     build_document,
     build_extra_fields,
     format_imprecise_date,
-    map_status,
     omit_empty,
 )
+from gateway.fhir.mappers.statuses import REQUEST_STATUSES, map_status
 from gateway.fhir.phrases import Translator
 from gateway.fhir.resources import ClinicalResource, Reference, Resource
 

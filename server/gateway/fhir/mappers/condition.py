@@ -10,7 +10,8 @@ from gateway.fhir.context import MappingContext
 from gateway.fhir.datatypes import CodeableConcept, Period, join_distinct
 from gateway.fhir.dates import FhirDate
 from gateway.fhir.errors import SkippedResourceError
-from gateway.fhir.mappers.documents import get_name, omit_empty, require_name
+from gateway.fhir.mappers.documents import omit_empty
+from gateway.fhir.mappers.names import get_name, require_name
 from gateway.fhir.resources import ClinicalResource
 from gateway.fhir.schemas import SkipReason
 

@@ -10,13 +10,12 @@ from gateway.fhir.errors import SkippedResourceError
 from gateway.fhir.mappers.condition import map_diagnoses
 from gateway.fhir.mappers.documents import (
     EncounterSetting,
-    StatusTable,
     build_document,
     build_extra_fields,
-    map_status,
     omit_empty,
-    require_name,
 )
+from gateway.fhir.mappers.names import require_name
+from gateway.fhir.mappers.statuses import StatusTable, map_status
 from gateway.fhir.phrases import Translator
 from gateway.fhir.resources import ClinicalResource, PractitionerRole, Reference
 from gateway.fhir.schemas import SkipReason
@@ -138,7 +137,7 @@ def map_encounter(entry: Entry, context: MappingContext) -> RecordDocument:
         issued_at=encounter.period.start or encounter.period.end,
         encounter=Reference(),
         actors=[item.individual for item in encounter.participant],
-        places=encounter.places,
+        facilities=encounter.facilities,
         diagnosis_codes=diagnoses.confirmed_codes,
         payload=omit_empty(
             diagnoses=[*diagnoses.items, *named_diagnoses],

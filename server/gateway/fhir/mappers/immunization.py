@@ -12,14 +12,9 @@ from gateway.fhir.datatypes import (
     join_notes,
 )
 from gateway.fhir.dates import FhirDate, PartialDate, parse_date
-from gateway.fhir.mappers.documents import (
-    StatusTable,
-    build_document,
-    build_extra_fields,
-    map_status,
-    omit_empty,
-    require_name,
-)
+from gateway.fhir.mappers.documents import build_document, build_extra_fields, omit_empty
+from gateway.fhir.mappers.names import require_name
+from gateway.fhir.mappers.statuses import StatusTable, map_status
 from gateway.fhir.resources import ClinicalResource, Reference
 
 STATUSES: StatusTable = {"completed": "completed", "not-done": "notDone"}
@@ -56,7 +51,7 @@ class Immunization(ClinicalResource):
         return None
 
 
-def name_all_antigens(vaccine: CodeableConcept) -> CodeableConcept:
+def join_antigen_names(vaccine: CodeableConcept) -> CodeableConcept:
     """Several codings from one system are the parts of a combination vaccine."""
     codings = [coding for coding in vaccine.known_codings if coding.display]
     displays = (coding.display for coding in codings if coding.system == codings[0].system)
@@ -67,7 +62,7 @@ def map_immunization(entry: Entry, context: MappingContext) -> RecordDocument:
     immunization = Immunization.parse(entry)
     translator = context.translator
     status = map_status(immunization.status, STATUSES, translator)
-    name = require_name(name_all_antigens(immunization.vaccine_code), translator)
+    name = require_name(join_antigen_names(immunization.vaccine_code), translator)
     other_names = (coding.display for coding in immunization.vaccine_code.known_codings)
     protocols = immunization.protocol_applied
     protocol = protocols[0] if protocols else ProtocolApplied()
@@ -83,7 +78,7 @@ def map_immunization(entry: Entry, context: MappingContext) -> RecordDocument:
         issued_at=immunization.given_at or immunization.recorded,
         encounter=immunization.encounter,
         actors=[performer.actor for performer in immunization.performer],
-        places=[immunization.location],
+        facilities=[immunization.location],
         payload=omit_empty(
             vaccine=name,
             dose_number=protocol.dose_number_positive_int,

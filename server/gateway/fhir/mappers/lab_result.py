@@ -7,12 +7,7 @@ from gateway.fhir.bundle import Entry
 from gateway.fhir.context import MappingContext, list_targets
 from gateway.fhir.datatypes import CodeableConcept, String, join_displays
 from gateway.fhir.errors import SkippedResourceError
-from gateway.fhir.mappers.documents import (
-    build_document,
-    build_extra_fields,
-    map_status,
-    omit_empty,
-)
+from gateway.fhir.mappers.documents import build_document, build_extra_fields, omit_empty
 from gateway.fhir.mappers.observation import (
     STATUSES,
     LabResource,
@@ -22,6 +17,7 @@ from gateway.fhir.mappers.observation import (
     list_category_codes,
     list_descendants,
 )
+from gateway.fhir.mappers.statuses import map_status
 from gateway.fhir.parsing import get_string
 from gateway.fhir.resources import Reference, get_retraction_reason
 from gateway.fhir.schemas import SkipReason

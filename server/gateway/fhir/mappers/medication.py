@@ -1,7 +1,7 @@
 """The medicine of a MedicationRequest or a MedicationStatement."""
 
 from gateway.fhir.datatypes import CodeableConcept, Element, Ratio, join_distinct
-from gateway.fhir.mappers.documents import require_name
+from gateway.fhir.mappers.names import require_name
 from gateway.fhir.phrases import Translator
 from gateway.fhir.resources import ClinicalResource, Reference, Resource
 

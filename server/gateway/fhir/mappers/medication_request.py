@@ -15,14 +15,13 @@ from gateway.fhir.dosage import Dosage, describe_dosages
 from gateway.fhir.errors import SkippedResourceError
 from gateway.fhir.mappers.condition import map_diagnoses
 from gateway.fhir.mappers.documents import (
-    Request,
     build_document,
     build_extra_fields,
     format_imprecise_date,
-    map_request_status,
     omit_empty,
 )
 from gateway.fhir.mappers.medication import MedicationUse
+from gateway.fhir.mappers.statuses import Request, map_request_status
 from gateway.fhir.resources import Reference, Resource
 from gateway.fhir.schemas import SkipReason
 

@@ -4,8 +4,8 @@ from gateway.fhir.context import MappingContext
 from gateway.fhir.datatypes import Period, join_distinct
 from gateway.fhir.dates import FhirDate
 from gateway.fhir.dosage import Dosage, describe_dosages
-from gateway.fhir.mappers.documents import StatusTable, map_status
 from gateway.fhir.mappers.medication import MedicationUse
+from gateway.fhir.mappers.statuses import StatusTable, map_status
 from gateway.fhir.schemas import SkipReason
 
 STATUSES: StatusTable = {

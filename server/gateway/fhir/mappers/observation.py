@@ -15,7 +15,7 @@ from gateway.fhir.mappers.analyte import (
     get_analyte_name,
     map_analyte,
 )
-from gateway.fhir.mappers.documents import StatusTable, map_status
+from gateway.fhir.mappers.statuses import StatusTable, map_status
 from gateway.fhir.parsing import get_objects, get_string
 from gateway.fhir.resources import ClinicalResource, Reference, Resource
 from gateway.fhir.schemas import SkipReason

@@ -11,14 +11,9 @@ from gateway.fhir.datatypes import (
 )
 from gateway.fhir.dates import FhirDate
 from gateway.fhir.mappers.condition import map_diagnoses
-from gateway.fhir.mappers.documents import (
-    Request,
-    build_document,
-    build_extra_fields,
-    get_name,
-    map_request_status,
-    omit_empty,
-)
+from gateway.fhir.mappers.documents import build_document, build_extra_fields, omit_empty
+from gateway.fhir.mappers.names import get_name
+from gateway.fhir.mappers.statuses import Request, map_request_status
 from gateway.fhir.resources import Reference
 
 
