@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Iterable
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import datetime
 from functools import partial
 from typing import Annotated, Any, ClassVar
@@ -93,6 +93,9 @@ def create_database_engine(
         max_overflow=0,
         # `connect` limits the wait, because this option costs an asyncio task per checkout.
         pool_timeout=None,
+        # The pool lets a new request overtake those that wait, which starves some under load.
+        # `connect` therefore queues on this semaphore, which is first in, first out.
+        execution_options={"pool_semaphore": asyncio.Semaphore(settings.database_pool_size)},
         hide_parameters=True,
         **options,
     )
@@ -114,23 +117,24 @@ async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncCon
 @asynccontextmanager
 async def connect(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
     """Run a transaction on a pooled connection; a database outage raises `UnavailableError`."""
-    try:
-        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-            connection = await engine.connect()
-    except (OSError, asyncpg.PostgresError, exc.DBAPIError) as error:
-        raise UnavailableError from error
-    try:
-        yield connection
-        await connection.commit()
-    except OSError as error:
-        raise UnavailableError from error
-    except exc.DBAPIError as error:
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
+    async with AsyncExitStack() as stack:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await stack.enter_async_context(engine.get_execution_options()["pool_semaphore"])
+                connection = await engine.connect()
+        except (OSError, asyncpg.PostgresError, exc.DBAPIError) as error:
             raise UnavailableError from error
-        raise
-    finally:
-        await connection.close()
+        stack.push_async_callback(connection.close)
+        try:
+            yield connection
+            await connection.commit()
+        except OSError as error:
+            raise UnavailableError from error
+        except exc.DBAPIError as error:
+            sqlstate = getattr(error.orig, "sqlstate", None) or ""
+            if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
+                raise UnavailableError from error
+            raise
 
 
 async def get_connection(request: Request) -> AsyncIterator[AsyncConnection]:

@@ -1,5 +1,7 @@
 """A deferred trigger makes PostgreSQL fail the commit with a chosen error."""
 
+import asyncio
+
 import pytest
 from sqlalchemy import text
 
@@ -55,3 +57,20 @@ async def test_exhausted_pool_is_unavailable(build_app, monkeypatch):
         response = await create_client(app).get("/health/ready")
 
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+async def test_waiting_request_is_not_overtaken_by_a_later_one(build_app):
+    engine = build_app(database_pool_size=1).state.engine
+    served_names = []
+
+    async def use_connection(name):
+        async with database.connect(engine):
+            served_names.append(name)
+
+    async with database.connect(engine):
+        waiting = asyncio.create_task(use_connection("waiting"))
+        await asyncio.sleep(0)
+    await use_connection("later")
+    await waiting
+
+    assert served_names == ["waiting", "later"]

@@ -24,17 +24,19 @@ PRESCRIPTION_PAYLOAD = {
 
 @prepares("POST /record-system/citizens")
 async def prepare_citizens(household):
-    citizens = [
+    names = household.generate_ids(MAX_BATCH_ITEMS // 2)
+    children = [build_citizen(f"{name}-child") for name in names]
+    parents = [
         build_citizen(
             name,
             email=f"{name}@example.org",
             language="bg",
-            childCitizenIds=[household.citizen_id],
+            childCitizenIds=[f"c-{name}-child"],
             clinicalSummary={"allergies": [{"name": "Penicillin", "detail": "Rash"}]},
         )
-        for name in household.generate_ids(MAX_BATCH_ITEMS)
+        for name in names
     ]
-    return RouteCall(household.record_system, body={"citizens": citizens})
+    return RouteCall(household.record_system, body={"citizens": [*parents, *children]})
 
 
 @prepares("POST /record-system/citizens/{citizenId}/pairing-codes")
