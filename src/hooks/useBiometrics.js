@@ -10,7 +10,7 @@ export const useBiometrics = () => {
   const [isAvailable, setIsAvailable] = useState(false);
 
   useEffect(() => {
-    biometrics.isAvailable().then(setIsAvailable);
+    biometrics.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
   }, [biometrics]);
 
   const authenticate = () =>

@@ -18,7 +18,7 @@ export const useRemainingLockout = (pin) => {
     const timer = setInterval(() => {
       setNow(Date.now());
       // After the clock is set backwards, the lockout would otherwise last until it catches up.
-      if (Date.now() < pin.lastFailureTime) dispatch(restartLockout()).catch(() => {});
+      if (Date.now() < pin.lastFailureTime) dispatch(restartLockout());
     }, TICK_MS);
     return () => clearInterval(timer);
   }, [isLockedOut, pin.lastFailureTime, dispatch]);

@@ -17,11 +17,10 @@ const lockSlice = createSlice({
   },
   selectors: {
     selectPin: (state) => state.pin,
-    selectHasPin: (state) => state.pin !== null,
     selectIsLocked: (state) => state.isLocked,
   },
 });
 
 export const { pinRecordChanged, appLocked, appUnlocked } = lockSlice.actions;
-export const { selectPin, selectHasPin, selectIsLocked } = lockSlice.selectors;
+export const { selectPin, selectIsLocked } = lockSlice.selectors;
 export default lockSlice.reducer;

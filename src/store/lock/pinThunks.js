@@ -2,7 +2,7 @@ import { createId } from "../../services/ids";
 import { SECRETS } from "../../services/storage/encryptedStorage";
 import { getRemainingLockout } from "../../utils/lockRules";
 import { selectIsLinked } from "../link/linkSlice";
-import { appLocked, pinRecordChanged } from "./lockSlice";
+import { appLocked, pinRecordChanged, selectPin } from "./lockSlice";
 
 const NO_FAILURES = { failureCount: 0, lastFailureTime: null };
 
@@ -34,8 +34,8 @@ export const setPin =
   (pin) =>
   async (dispatch, getState, { storage, cipher, biometrics }) => {
     const previous = await readPinRecord(storage);
-    const isBiometricsEnabled =
-      previous?.isBiometricsEnabled ?? ((await biometrics.isAvailable()) ? null : false);
+    const hasBiometrics = await biometrics.isAvailable().catch(() => false);
+    const isBiometricsEnabled = previous?.isBiometricsEnabled ?? (hasBiometrics ? null : false);
     const salt = createId(cipher);
     const verifier = await cipher.hashText(salt + pin);
     await dispatch(
@@ -45,27 +45,43 @@ export const setPin =
 
 const updatePinRecord =
   (changes) =>
-  async (dispatch, getState, { storage }) =>
-    dispatch(writePinRecord({ ...(await readPinRecord(storage)), ...changes }));
+  async (dispatch, getState, { storage }) => {
+    const record = await readPinRecord(storage);
+    await dispatch(writePinRecord({ ...record, ...selectPin(getState()), ...changes }));
+  };
 
 export const setBiometricsEnabled = (isBiometricsEnabled) =>
   updatePinRecord({ isBiometricsEnabled });
 
-export const restartLockout = () => updatePinRecord({ lastFailureTime: Date.now() });
+/** Never rejects: if the keychain cannot be written, `changes` still apply to this process. */
+const updateFailures = (changes) => async (dispatch, getState) => {
+  try {
+    await dispatch(updatePinRecord(changes));
+  } catch {
+    const pinState = selectPin(getState());
+    if (pinState) dispatch(pinRecordChanged({ ...pinState, ...changes }));
+  }
+};
 
-export const clearPinFailures = () => updatePinRecord(NO_FAILURES);
+export const restartLockout = () => updateFailures({ lastFailureTime: Date.now() });
+
+export const clearPinFailures = () => updateFailures(NO_FAILURES);
 
 /** Resolves to whether `pin` is correct. During a lockout, no PIN is. */
 export const verifyPin =
   (pin) =>
   async (dispatch, getState, { storage, cipher }) => {
-    const record = await readPinRecord(storage);
-    if (getRemainingLockout(record, Date.now()) > 0) return false;
+    const { salt, verifier } = await readPinRecord(storage);
+    const isCorrect = (await cipher.hashText(salt + pin)) === verifier;
+    const pinState = selectPin(getState());
+    if (getRemainingLockout(pinState, Date.now()) > 0) return false;
 
-    const isCorrect = (await cipher.hashText(record.salt + pin)) === record.verifier;
-    if (isCorrect && record.failureCount === 0) return true;
-    // Stored before the result is shown, so that killing the app cannot undo a failure.
-    const failure = { failureCount: record.failureCount + 1, lastFailureTime: Date.now() };
-    await dispatch(writePinRecord({ ...record, ...(isCorrect ? NO_FAILURES : failure) }));
+    if (!isCorrect) {
+      // Stored before the result is shown, so that killing the app cannot undo a failure.
+      const failureCount = pinState.failureCount + 1;
+      await dispatch(updateFailures({ failureCount, lastFailureTime: Date.now() }));
+    } else if (pinState.failureCount > 0) {
+      await dispatch(clearPinFailures());
+    }
     return isCorrect;
   };
