@@ -3,7 +3,7 @@ import { createLink, deleteLink } from "../../services/linkService";
 import { SECRETS } from "../../services/storage/encryptedStorage";
 import { stateErased } from "../actions";
 import { saveChange } from "../saveChange";
-import { launchStatusChanged } from "../session/sessionSlice";
+import { launchStatusChanged, selectLaunchStatus } from "../session/sessionSlice";
 import { synchronize } from "../sync/synchronize";
 import { deviceLinked, selectLink } from "./linkSlice";
 
@@ -52,6 +52,8 @@ export const linkDevice = (payload) => async (dispatch, getState, services) => {
     await dispatch(unlinkDevice());
   }
   await taskQueue.add(async () => {
+    // The next launch would otherwise open the previous citizen's data with this credential.
+    if (selectLaunchStatus(getState()) !== "ready") throw new Error("The storage was not erased");
     await storage.writeSecret(SECRETS.credential, deviceCredential);
     gateway.setCredential(deviceCredential);
     const installationId = selectLink(getState()).installationId ?? createId(cipher);
