@@ -94,6 +94,14 @@ describe("launch", () => {
     expect(getNoteTexts(await restartPhone(failedPhone))).toEqual(["First note"]);
   });
 
+  it("opens the record although a temporary file cannot be deleted", async () => {
+    const temporaryFiles = { clear: () => Promise.reject(new Error("The file is in use")) };
+
+    const phone = await restartPhone(await createPhoneWithNote(), { temporaryFiles });
+
+    expect(selectLaunchStatus(phone.store.getState())).toBe("ready");
+  });
+
   it("waits for reads that take six seconds each", async () => {
     const phone = await createPhoneWithNote();
     await stopPhone(phone);

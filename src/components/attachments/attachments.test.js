@@ -210,6 +210,16 @@ it("drops a download that ends after an unlink", async () => {
   expect(phone.services.fileViewer.openFile).not.toHaveBeenCalled();
 });
 
+it("repeats a failed deletion of the offline copy", async () => {
+  const phone = await downloadLetter();
+  jest.spyOn(phone.disk.files, "remove").mockRejectedValueOnce(new Error("I/O error"));
+  await syncApp(phone, { documents: [] });
+
+  await syncApp(phone);
+
+  expect(phone.disk.files.entries.size).toBe(1);
+});
+
 it("deletes the offline copy with its document", async () => {
   const phone = await downloadLetter();
 

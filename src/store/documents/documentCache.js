@@ -17,20 +17,22 @@ export const restoreDocuments =
     }
   };
 
+const listFileNames = ({ items }) => [
+  CACHE_FILE_NAME,
+  ...items.flatMap(({ attachments }) => attachments.map(({ id }) => getAttachmentFileName(id))),
+];
+
 /** Writes `cache`, shows it, and deletes the attachments that it no longer lists. */
 export const saveDocumentCache =
   (profileId, cache) =>
   async (dispatch, getState, { storage }) => {
     try {
       await storage.writeProfileFile(profileId, CACHE_FILE_NAME, encodeJson(cache));
+      dispatch(documentCacheReplaced({ profileId, cache }));
+      await storage.retainProfileFiles(profileId, listFileNames(cache));
     } catch (error) {
-      // The documents stay readable for now, and the next sync repeats the write.
+      // The documents stay readable for now, and the next sync repeats the write and the deletion.
       dispatch(documentCacheReplaced({ profileId, cache: { ...cache, isUnsaved: true } }));
       throw error;
     }
-    dispatch(documentCacheReplaced({ profileId, cache }));
-    const attachmentFileNames = cache.items.flatMap(({ attachments }) =>
-      attachments.map(({ id }) => getAttachmentFileName(id)),
-    );
-    await storage.retainProfileFiles(profileId, [CACHE_FILE_NAME, ...attachmentFileNames]);
   };

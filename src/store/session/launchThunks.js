@@ -14,7 +14,8 @@ const restoreState = () => async (dispatch, getState, services) => {
     await dispatch(restorePin());
     await dispatch(restoreDocuments());
   }
-  await temporaryFiles.clear();
+  // A file that cannot be deleted must not block the record. The next launch tries again.
+  await temporaryFiles.clear().catch(() => {});
   // Writing starts only after every read has succeeded, so a failed read overwrites nothing.
   persistence.start(getState(), storedSlices);
 };
