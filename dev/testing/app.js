@@ -51,6 +51,10 @@ export const setOnline = async (phone, isOnline) => {
   });
 };
 
+/** `status` is "active", "inactive" or "background". */
+export const setAppStatus = (phone, status) =>
+  act(async () => phone.services.appState.setStatus(status));
+
 /** Kills the rendered app and renders it again, locked. Returns the new phone. */
 export const restartApp = async (phone, services) => {
   screen.unmount();

@@ -39,6 +39,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  jest.useRealTimers();
   await stopAllPhones();
   jest.restoreAllMocks();
   expect(warnings).toEqual([]);

@@ -1,7 +1,26 @@
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { getToday } from "../utils/dates";
 import { useServices } from "./useServices";
 
-/** Returns today's calendar date, and renders again if it changed while the app was away. */
-export const useToday = () => useSyncExternalStore(useServices().appState.onChange, getToday);
+const POLL_INTERVAL_MS = 60_000;
+
+/** Returns today's calendar date, and renders again when it changes. */
+export const useToday = () => {
+  const { appState } = useServices();
+
+  const subscribe = useCallback(
+    (checkDate) => {
+      const timer = setInterval(checkDate, POLL_INTERVAL_MS);
+      // Timers are suspended in the background.
+      const stopAppState = appState.onChange(checkDate);
+      return () => {
+        clearInterval(timer);
+        stopAppState();
+      };
+    },
+    [appState],
+  );
+
+  return useSyncExternalStore(subscribe, getToday);
+};

@@ -8,9 +8,11 @@ import {
   renderApp,
   renderLinkedApp,
   restartApp,
+  setAppStatus,
   setOnline,
   syncApp,
 } from "../../../dev/testing/app";
+import { advanceDateByOneDay } from "../../../dev/testing/clock";
 import { CHILD, PARENT, buildLabResult, buildVaccination } from "../../../dev/testing/fixtures";
 import { createLinkedPhone } from "../../../dev/testing/phone";
 import { createScenario } from "../../../dev/testing/scenario";
@@ -96,6 +98,16 @@ it("shows the banner after a stalled request is aborted", async () => {
   await syncApp(phone, { mode: "slow" });
 
   expect(screen.getByText(OFFLINE_BANNER)).toBeVisible();
+});
+
+it("gives the date of the last sync on the next day", async () => {
+  const phone = await renderLinkedApp();
+  await setOnline(phone, false);
+
+  advanceDateByOneDay();
+  await setAppStatus(phone, "active");
+
+  expect(screen.getByText(/^Offline · Last synced \d+ \w+ \d{4}/)).toBeVisible();
 });
 
 it("gives the reason for another rejection", async () => {

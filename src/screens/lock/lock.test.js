@@ -6,6 +6,7 @@ import {
   renderApp,
   renderLinkedApp,
   restartApp,
+  setAppStatus,
   settleApp,
   syncApp,
   typeText,
@@ -18,8 +19,6 @@ const WRONG_PIN = "0000";
 
 const shiftClock = (offsetMs) =>
   jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + offsetMs);
-
-const setAppStatus = (phone, status) => act(async () => phone.services.appState.setStatus(status));
 
 const leaveFor = async (phone, durationMs) => {
   await setAppStatus(phone, "background");
