@@ -9,7 +9,10 @@ export const useCameraPermission = () => {
 
   const requestPermission = useCallback(
     () =>
-      camera.requestPermission().then((granted) => setPermission(granted ? "granted" : "denied")),
+      camera.requestPermission().then(
+        (isGranted) => setPermission(isGranted ? "granted" : "denied"),
+        () => setPermission("denied"),
+      ),
     [camera],
   );
 

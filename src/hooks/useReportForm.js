@@ -12,6 +12,7 @@ import { draftDeleted, draftSaved, reportQueued } from "../store/reports/reports
 import { saveChange } from "../store/saveChange";
 import { snackbarShown } from "../store/session/sessionSlice";
 import { synchronize } from "../store/sync/synchronize";
+import { cleanRecordText } from "../utils/recordText";
 import { countCharacters } from "../utils/text";
 import { useLocale } from "./useLocale";
 import { useServices } from "./useServices";
@@ -52,7 +53,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
   });
 
   const submit = handleSubmit(async ({ comment }) => {
-    if (!(await save(reportQueued(buildFields(comment.trim()))))) return;
+    if (!(await save(reportQueued(buildFields(cleanRecordText(comment)))))) return;
     allowLeaving();
     navigation.popTo(ROUTES.reports);
     dispatch(snackbarShown(t("reports.form.saved")));
@@ -70,7 +71,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
   const commentRules = {
     onChange: ({ target }) => save(draftSaved(buildFields(target.value))),
     validate: (comment) =>
-      countCharacters(comment.trim()) <= MAX_COMMENT_LENGTH ||
+      countCharacters(cleanRecordText(comment)) <= MAX_COMMENT_LENGTH ||
       t("reports.form.commentTooLong", { maxLength: MAX_COMMENT_LENGTH }),
   };
 

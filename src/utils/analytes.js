@@ -27,7 +27,7 @@ export const compareWithRange = (analyte) => {
   return "inRange";
 };
 
-export const isOutOfRange = (analyte) => ["below", "above"].includes(compareWithRange(analyte));
+const isOutOfRange = (analyte) => ["below", "above"].includes(compareWithRange(analyte));
 
 /** Returns a key of MARKER_STYLES, or null. A lab's flag is never shown as "in range". */
 export const getMarker = (analyte) =>

@@ -5,7 +5,7 @@ export const MAX_NOTE_LENGTH = 5000;
 // The gateway cannot store NUL or a lone surrogate. With the u flag, a valid pair does not match.
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
 
-/** Returns typed `text` as a note or an entry stores it. */
+/** Returns typed `text` as a note, an entry or a report stores it. */
 export const cleanRecordText = (text) => text.replace(UNSTORABLE_PATTERN, "").trim();
 
 /** Returns the message for `text` if it is over `maxLength`, or empty with a `requiredKey`. */

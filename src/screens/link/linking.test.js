@@ -100,6 +100,15 @@ describe("scanner", () => {
     expect(await screen.findByText("Choose a PIN")).toBeVisible();
   });
 
+  it("offers a retry when the permission request throws", async () => {
+    const phone = await renderApp(await launchPhone());
+    phone.services.camera.requestPermission.mockRejectedValue(new Error("No activity"));
+
+    await pressButton("Link with QR");
+
+    expect(screen.getByRole("button", { name: "Try again" })).toBeVisible();
+  });
+
   it("works on return after the camera is allowed in settings", async () => {
     const phone = await renderApp(await launchPhone());
     phone.services.camera.requestPermission.mockResolvedValue(false);

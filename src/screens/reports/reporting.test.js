@@ -173,6 +173,18 @@ describe("form", () => {
     await settleApp(phone);
   });
 
+  it("sends a pasted comment without the characters that the gateway cannot store", async () => {
+    const phone = await renderWith();
+    await openForm();
+    await typeText(COMMENT_LABEL, `${COMMENT}\0\ud83d`);
+
+    await pressButton("Submit");
+    await screen.findByRole("heading", { name: "My reports" });
+    await settleApp(phone);
+
+    expect(await getSentReports(phone)).toMatchObject([{ comment: COMMENT }]);
+  });
+
   it("keeps a longer comment and names the limit", async () => {
     await renderWith();
     await openForm();

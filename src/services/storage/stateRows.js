@@ -1,6 +1,6 @@
 import { decodeJson, encodeJson } from "./json";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 const MANIFEST_ROW = "manifest";
 // Android fails to read an AsyncStorage row of more than about 2 MB.
 const CHUNK_LENGTH = 1_000_000;
