@@ -115,11 +115,18 @@ async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncCon
 
 
 @asynccontextmanager
-async def connect(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
-    """Run a transaction on a pooled connection; a database outage raises `UnavailableError`."""
+async def connect(
+    engine: AsyncEngine, *, quota: asyncio.Semaphore | None = None
+) -> AsyncIterator[AsyncConnection]:
+    """Run a transaction on a pooled connection; a database outage raises `UnavailableError`.
+
+    `quota` limits how much of the pool the callers that share it can hold.
+    """
     async with AsyncExitStack() as stack:
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                if quota is not None:
+                    await stack.enter_async_context(quota)
                 await stack.enter_async_context(engine.get_execution_options()["pool_semaphore"])
                 connection = await engine.connect()
         except (OSError, asyncpg.PostgresError, exc.DBAPIError) as error:

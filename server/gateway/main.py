@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory gateway.main:create_app`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -25,6 +26,7 @@ from gateway.settings import Settings, load_settings
 from gateway.updates.router import router as updates_router
 from gateway.user_records.router import router as user_records_router
 from gateway.web.error_pages import handle_not_found
+from gateway.web.page_route import MAX_CONCURRENT_PASSWORD_FORMS
 from gateway.web.router import router as web_router
 
 ROUTERS = [
@@ -80,6 +82,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     autocommit_engine = create_database_engine(settings, isolation_level="AUTOCOMMIT")
     app.state.autocommit_engine = autocommit_engine
     app.state.engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
+    app.state.password_form_quota = asyncio.Semaphore(MAX_CONCURRENT_PASSWORD_FORMS)
 
     # The middleware added last is the outermost.
     app.add_middleware(

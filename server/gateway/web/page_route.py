@@ -1,5 +1,6 @@
 """What every page shares: the CSRF check, the transaction, the session and error pages."""
 
+import asyncio
 import secrets
 from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
@@ -23,6 +24,9 @@ from gateway.web.rendering import redirect_to
 
 MAX_FORM_FIELDS = 10
 MAX_FIELD_BYTES = 16 * 1024
+# These forms hold a connection while Argon2 runs, so a flood of them could starve the phones.
+PASSWORD_FORM_PATHS = {"/sign-in", "/set-password"}
+MAX_CONCURRENT_PASSWORD_FORMS = 2
 
 RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
 
@@ -44,11 +48,20 @@ def redirect_to_sign_in(request: Request) -> Response:
     return response
 
 
+def get_connection_quota(request: Request) -> asyncio.Semaphore | None:
+    is_password_form = (
+        request.method == "POST" and request.scope["route"].path in PASSWORD_FORM_PATHS
+    )
+    return request.app.state.password_form_quota if is_password_form else None
+
+
 async def run_page_handler(request: Request, handle_request: RouteHandler) -> Response:
     try:
         if request.method == "POST":
             await verify_csrf_token(request)
-        async with connect(request.app.state.engine) as connection:
+        async with connect(
+            request.app.state.engine, quota=get_connection_quota(request)
+        ) as connection:
             request.state.connection = connection
             return await handle_request(request)
     except SignInRequiredError:
