@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, EmailStr, Field
 
+from gateway.defaults import DEFAULT_IF_EMPTY
 from gateway.schemas import (
     MAX_BATCH_ITEMS,
     CalendarDate,
@@ -30,10 +31,13 @@ class ClinicalFact(Schema):
     )
 
 
+ClinicalFacts = Annotated[list[ClinicalFact], DEFAULT_IF_EMPTY]
+
+
 class ClinicalSummary(Schema):
-    allergies: list[ClinicalFact] = Field(default_factory=list)
-    conditions: list[ClinicalFact] = Field(default_factory=list)
-    medications: list[ClinicalFact] = Field(default_factory=list)
+    allergies: ClinicalFacts = Field(default_factory=list)
+    conditions: ClinicalFacts = Field(default_factory=list)
+    medications: ClinicalFacts = Field(default_factory=list)
 
 
 class CitizenEnrolment(Schema):
@@ -43,7 +47,9 @@ class CitizenEnrolment(Schema):
     birth_date: CalendarDate
     email: SignInEmail | None = None
     language: Language | None = None
-    child_citizen_ids: list[Identifier] = Field(default_factory=list, max_length=MAX_CHILD_COUNT)
+    child_citizen_ids: Annotated[
+        list[Identifier], Field(max_length=MAX_CHILD_COUNT), DEFAULT_IF_EMPTY
+    ] = Field(default_factory=list)
     clinical_summary: ClinicalSummary | None = None
 
 

@@ -133,16 +133,19 @@ def count_changes(changes: Sequence[DocumentChange], *, document_count: int) -> 
     )
 
 
-async def delete_document(connection: AsyncConnection, *, document_id: str) -> None:
+async def delete_document(
+    connection: AsyncConnection, *, document_id: str, deleted_at: datetime | None = None
+) -> None:
+    """Delete the document as of `deleted_at`, which defaults to now."""
     stored = await lock_document(connection, document_id=document_id)
     if stored.deleted_at is not None:
         return
-    now = datetime.now(UTC)
+    deleted_at = deleted_at or datetime.now(UTC)
     await connection.execute(
         update(DocumentLocation)
         .where(DocumentLocation.id == document_id)
         # The record system's clock may be ahead of this one.
-        .values(deleted_at=max(now, stored.updated_at or now))
+        .values(deleted_at=max(deleted_at, stored.updated_at or deleted_at))
     )
     document = stored.parse_body()
     if document is None:

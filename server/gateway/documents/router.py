@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path, Query, Response
 from fastapi.responses import FileResponse
 
 from gateway.database import Connection
+from gateway.defaults import DEFAULT_IF_EMPTY
 from gateway.devices.authorization import CurrentCaller
 from gateway.documents import service
 from gateway.documents.attachment_files import get_file_path
@@ -24,9 +25,9 @@ async def list_documents(
     caller: CurrentCaller,
     connection: Connection,
     profile_id: Annotated[str, Query(alias="profileId")],
-    document_type: Annotated[DocumentType | None, Query(alias="type")] = None,
-    since: Annotated[int, Query(ge=0, le=MAX_REVISION)] = 0,
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    document_type: Annotated[DocumentType | None, Query(alias="type"), DEFAULT_IF_EMPTY] = None,
+    since: Annotated[int, Query(ge=0, le=MAX_REVISION), DEFAULT_IF_EMPTY] = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE), DEFAULT_IF_EMPTY] = DEFAULT_PAGE_SIZE,
 ) -> Response:
     caller.require_profile(profile_id)
     page_json = await service.get_document_page_json(

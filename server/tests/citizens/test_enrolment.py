@@ -82,3 +82,13 @@ async def test_invalid_citizen_is_rejected_by_field(record_system, citizen, fiel
 
     assert response.status_code == 422
     assert response.json()["fieldErrors"][0]["path"] == f"citizens.0.{field}"
+
+
+async def test_null_lists_are_empty(record_system):
+    await record_system.enrol_citizens(build_citizen())
+
+    result = await record_system.enrol_citizens(
+        build_citizen(childCitizenIds=None, clinicalSummary={"allergies": None})
+    )
+
+    assert result["unchangedCount"] == 1

@@ -80,3 +80,15 @@ async def test_concurrent_batches_that_move_documents_do_not_deadlock(family, re
     )
 
     assert {response.status_code for response in responses} == {200}
+
+
+async def test_empty_parameters_take_their_defaults(record_system, phone):
+    await record_system.ingest_documents(build_document())
+
+    assert await get_page(phone, type="", since="", limit="") == await get_page(phone)
+
+
+async def test_page_that_ends_with_the_last_document_has_no_more(record_system, phone):
+    await record_system.ingest_documents(build_document("doc-1"), build_document("doc-2"))
+
+    assert (await get_page(phone, limit=2))["hasMore"] is False
