@@ -31,23 +31,23 @@ def export_openapi() -> None:
 def reset_sync_epoch() -> None:
     """After a database restore, make every phone download again and push its own data again."""
 
-    async def reset() -> str:
+    async def run_reset() -> str:
         async with open_transaction(load_settings(DatabaseSettings)) as connection:
             return await revisions.reset_sync_epoch(connection)
 
-    typer.echo(f"The sync epoch is now {asyncio.run(reset())}.")
+    typer.echo(f"The sync epoch is now {asyncio.run(run_reset())}.")
 
 
 @app.command()
 def revoke_devices(device_ids: list[uuid.UUID]) -> None:
     """After a database restore, repeat the revocations that were logged since the backup."""
 
-    async def revoke() -> int:
+    async def run_revocation() -> int:
         async with open_transaction(load_settings(DatabaseSettings)) as connection:
             return await revoke_matching_devices(connection, condition=Device.id.in_(device_ids))
 
     configure_logging()
-    typer.echo(f"Devices revoked: {asyncio.run(revoke())}.")
+    typer.echo(f"Devices revoked: {asyncio.run(run_revocation())}.")
 
 
 if __name__ == "__main__":

@@ -53,7 +53,7 @@ async def get_password_link(connection: AsyncConnection, *, token: str) -> Passw
 async def reset_password(
     connection: AsyncConnection, *, link: PasswordLink, password: str, confirmation: str
 ) -> None:
-    """Set the password, use up the citizen's links, and sign out every browser."""
+    """Set the password, consume the citizen's links, and sign out every browser."""
     credentials.validate_new_password(password, confirmation=confirmation, email=link.email)
     citizen_id = link.citizen_id
     await lock_citizens(connection, citizen_ids=[citizen_id])

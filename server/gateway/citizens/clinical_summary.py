@@ -38,11 +38,11 @@ def merge_facts(
         facts_by_name[fact.name.casefold()].append(fact)
 
     for source_id, fact in sorted(imported.items()):
-        namesakes = facts_by_name[fact.name.casefold()]
-        match = next((other for other in namesakes if is_compatible(other, fact)), None)
+        same_name_facts = facts_by_name[fact.name.casefold()]
+        match = next((other for other in same_name_facts if is_compatible(other, fact)), None)
         if match is None:
-            namesakes.append(fact.model_copy(update={"source_ids": [source_id]}))
-            facts.append(namesakes[-1])
+            same_name_facts.append(fact.model_copy(update={"source_ids": [source_id]}))
+            facts.append(same_name_facts[-1])
             continue
         for name in OPTIONAL_FACT_FIELDS:
             setattr(match, name, getattr(match, name) or getattr(fact, name))

@@ -47,7 +47,7 @@ async def receive_credential(websocket: WebSocket) -> str:
 
 async def send_changes(websocket: WebSocket, credential: str) -> None:
     watcher: ChangeWatcher = websocket.app.state.change_watcher
-    async with aclosing(watcher.watch(credential)) as changes:
+    async with aclosing(watcher.watch_changes(credential)) as changes:
         async for _ in changes:
             await websocket.send_text(CHANGE_MESSAGE)
 

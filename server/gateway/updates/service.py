@@ -24,16 +24,16 @@ class ChangeWatcher:
         self.registry = SubscriptionRegistry()
         self.authorization_semaphore = asyncio.Semaphore(MAX_CONCURRENT_AUTHORIZATIONS)
 
-    async def watch(self, credential: str) -> AsyncGenerator[None, None]:
+    async def watch_changes(self, credential: str) -> AsyncGenerator[None, None]:
         """Yield once subscribed and after each change; raise when `credential` is not valid."""
         with self.registry.subscribe() as subscription:
             while True:
                 subscription.has_change.clear()
-                await self.authorize(subscription, credential)
+                await self.authorize_device(subscription, credential)
                 yield
                 await subscription.has_change.wait()
 
-    async def authorize(self, subscription: Subscription, credential: str) -> None:
+    async def authorize_device(self, subscription: Subscription, credential: str) -> None:
         while subscription.needs_authorization:
             subscription.needs_authorization = False
             topics = await self.load_topics(credential)

@@ -8,7 +8,7 @@ from fastapi.routing import iter_route_contexts
 from gateway.main import create_api
 from tests.support.browser import Browser
 from tests.support.clients import METRICS_API_KEY, RECORD_SYSTEM_API_KEY, create_client
-from tests.support.route_calls import PREPARERS
+from tests.support.route_calls import CALL_FACTORIES
 
 PUBLIC_API_ROUTES = {"POST /link", "GET /library", "GET /health/live", "GET /health/ready"}
 # The pages that lead to a session. Some need the token of a mailed link or a first step.
@@ -97,4 +97,4 @@ def test_updates_socket_is_the_only_route_without_an_http_method():
 
 
 def test_every_route_has_a_request_for_the_bad_input_and_query_count_tests():
-    assert PREPARERS.keys() == HTTP_ROUTES
+    assert CALL_FACTORIES.keys() == HTTP_ROUTES

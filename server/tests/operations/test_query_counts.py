@@ -2,15 +2,15 @@ import pytest
 
 from tests.support.household import Household
 from tests.support.queries import count_queries
-from tests.support.route_calls import PREPARERS
+from tests.support.route_calls import CALL_FACTORIES
 
 
 @pytest.fixture(scope="module")
 async def households(shared_app):
-    return [await Household(shared_app, size).populate() for size in (1, 12)]
+    return [await Household(shared_app, size).create_data() for size in (1, 12)]
 
 
-@pytest.mark.parametrize("route", PREPARERS)
+@pytest.mark.parametrize("route", CALL_FACTORIES)
 async def test_query_count_does_not_grow_with_the_data(households, route):
     small, large = households
 

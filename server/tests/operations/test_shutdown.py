@@ -86,5 +86,6 @@ async def test_worker_finishes_a_delivery_and_starts_no_other(
     await wait_until(lambda: worker.poll() is not None)
 
     assert worker.returncode == 0
+    assert "job_failed" not in capfd.readouterr().out
     async with engine.connect() as connection:
         assert await connection.scalar(select(func.count(OutboxMessage.id))) == 1

@@ -49,7 +49,7 @@ class Household:
     def generate_ids(self, limit):
         return [self.generate_id() for _ in range(min(self.size, limit))]
 
-    async def populate(self):
+    async def create_data(self):
         children = [build_citizen(name) for name in self.generate_ids(MAX_CHILD_COUNT)]
         child_ids = [child["citizenId"] for child in children]
         parent = build_citizen(self.name, email=self.email, childCitizenIds=child_ids)

@@ -2,12 +2,12 @@
 
 from sqlalchemy import event
 
-from tests.support.route_calls import PREPARERS
+from tests.support.route_calls import CALL_FACTORIES
 
 
 async def count_queries(household, route):
     """A statement that is sent with many sets of parameters counts once."""
-    call = await PREPARERS[route](household)
+    call = await CALL_FACTORIES[route](household)
     autocommit_engine = household.app.state.autocommit_engine.sync_engine
     statements = []
 

@@ -5,12 +5,12 @@ from httpx import AsyncClient
 
 # By "METHOD /path", a function that takes a `Household`, adds the rows that one successful
 # request needs, and returns that request as a `RouteCall`.
-PREPARERS = {}
+CALL_FACTORIES = {}
 
 
-def prepares(route):
+def register_call_factory(route):
     def register(prepare):
-        PREPARERS[route] = prepare
+        CALL_FACTORIES[route] = prepare
         return prepare
 
     return register

@@ -3,38 +3,38 @@
 from gateway.user_records.schemas import MAX_CHANGE_COUNT
 from tests.support.notifications import get_notifications
 from tests.support.reports import CONTACTS, save_contacts
-from tests.support.route_calls.call import RouteCall, prepares
+from tests.support.route_calls.call import RouteCall, register_call_factory
 from tests.support.route_calls.record_system import PDF_CONTENT
 from tests.user_records.sync_requests import build_deletion, build_entry_change
 
 
-@prepares("POST /link")
+@register_call_factory("POST /link")
 async def prepare_link(household):
     payload = await household.record_system.create_pairing_payload(household.citizen_id)
     return RouteCall(household.client, body={"payload": payload, "deviceName": "Pixel"})
 
 
-@prepares("DELETE /link")
+@register_call_factory("DELETE /link")
 async def prepare_unlink(household):
     phone, _ = await household.link_phone()
     return RouteCall(phone)
 
 
-@prepares("GET /revisions")
-@prepares("GET /profiles")
-@prepares("GET /notifications")
-@prepares("GET /reports")
+@register_call_factory("GET /revisions")
+@register_call_factory("GET /profiles")
+@register_call_factory("GET /notifications")
+@register_call_factory("GET /reports")
 async def prepare_list(household):
     return RouteCall(household.phone)
 
 
-@prepares("GET /documents")
+@register_call_factory("GET /documents")
 async def prepare_document_page(household):
     query = {"profileId": household.profile_id, "type": "labResult", "since": 0, "limit": 500}
     return RouteCall(household.phone, query=query)
 
 
-@prepares("GET /documents/{id}/attachments/{attachmentId}")
+@register_call_factory("GET /documents/{id}/attachments/{attachmentId}")
 async def prepare_download(household):
     document_id = await household.add_document()
     response = await household.record_system.post(
@@ -43,18 +43,18 @@ async def prepare_download(household):
     return RouteCall(household.phone, {"id": document_id, "attachmentId": response.json()["id"]})
 
 
-@prepares("POST /notifications/{id}/read")
+@register_call_factory("POST /notifications/{id}/read")
 async def prepare_read_status(household):
     return RouteCall(household.phone, {"id": (await get_notifications(household.phone))[0]["id"]})
 
 
-@prepares("POST /notifications/read")
+@register_call_factory("POST /notifications/read")
 async def prepare_read_statuses(household):
     ids = [item["id"] for item in await get_notifications(household.phone)]
     return RouteCall(household.phone, body={"ids": ids[: household.size]})
 
 
-@prepares("POST /sync")
+@register_call_factory("POST /sync")
 async def prepare_sync(household):
     entry = build_entry_change(profileId=household.profile_id, recordedTime="08:30")
     changes = [
@@ -65,19 +65,19 @@ async def prepare_sync(household):
     return RouteCall(household.phone, body={"since": 0, "installationId": "a", "changes": changes})
 
 
-@prepares("GET /contacts")
-@prepares("DELETE /contacts")
+@register_call_factory("GET /contacts")
+@register_call_factory("DELETE /contacts")
 async def prepare_saved_contacts(household):
     await save_contacts(household.phone)
     return RouteCall(household.phone)
 
 
-@prepares("PUT /contacts")
+@register_call_factory("PUT /contacts")
 async def prepare_contacts(household):
     return RouteCall(household.phone, body=CONTACTS)
 
 
-@prepares("POST /reports")
+@register_call_factory("POST /reports")
 async def prepare_report(household):
     await save_contacts(household.phone)
     body = {
@@ -88,7 +88,7 @@ async def prepare_report(household):
     return RouteCall(household.phone, body=body)
 
 
-@prepares("GET /library")
+@register_call_factory("GET /library")
 async def prepare_search(household):
     query = "asthma" if household.size == 1 else "high blood presure in pregnancy"
     return RouteCall(household.client, query={"q": query, "language": "en"})

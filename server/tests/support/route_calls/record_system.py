@@ -7,7 +7,7 @@ from tests.fhir.bundles import DEFAULTS, TIME, build_resource, encode_bundle
 from tests.support.factories import build_citizen, build_document
 from tests.support.notifications import TEXTS
 from tests.support.reports import save_contacts
-from tests.support.route_calls.call import RouteCall, prepares
+from tests.support.route_calls.call import RouteCall, register_call_factory
 
 PDF_CONTENT = b"%PDF-1.7\n"
 MAX_ATTACHMENT_KILOBYTES = 5000
@@ -22,7 +22,7 @@ PRESCRIPTION_PAYLOAD = {
 }
 
 
-@prepares("POST /record-system/citizens")
+@register_call_factory("POST /record-system/citizens")
 async def prepare_citizens(household):
     names = household.generate_ids(MAX_BATCH_ITEMS // 2)
     children = [build_citizen(f"{name}-child") for name in names]
@@ -39,12 +39,12 @@ async def prepare_citizens(household):
     return RouteCall(household.record_system, body={"citizens": [*parents, *children]})
 
 
-@prepares("POST /record-system/citizens/{citizenId}/pairing-codes")
+@register_call_factory("POST /record-system/citizens/{citizenId}/pairing-codes")
 async def prepare_pairing_code(household):
     return RouteCall(household.record_system, {"citizenId": household.citizen_id})
 
 
-@prepares("DELETE /record-system/citizens/{citizenId}/devices")
+@register_call_factory("DELETE /record-system/citizens/{citizenId}/devices")
 async def prepare_revocation(household):
     # Another citizen, because the household's own phone must stay linked.
     citizen = build_citizen(household.generate_id())
@@ -55,7 +55,7 @@ async def prepare_revocation(household):
     return RouteCall(household.record_system, {"citizenId": citizen["citizenId"]})
 
 
-@prepares("POST /record-system/documents")
+@register_call_factory("POST /record-system/documents")
 async def prepare_documents(household):
     fields = {"profileId": household.profile_id, "updatedAt": TIME}
     documents = [
@@ -68,12 +68,12 @@ async def prepare_documents(household):
     return RouteCall(household.record_system, body=body)
 
 
-@prepares("DELETE /record-system/documents/{id}")
+@register_call_factory("DELETE /record-system/documents/{id}")
 async def prepare_deletion(household):
     return RouteCall(household.record_system, {"id": await household.add_document()})
 
 
-@prepares("POST /record-system/documents/{id}/attachments")
+@register_call_factory("POST /record-system/documents/{id}/attachments")
 async def prepare_attachment(household):
     return RouteCall(
         household.record_system,
@@ -83,7 +83,7 @@ async def prepare_attachment(household):
     )
 
 
-@prepares("POST /record-system/citizens/{citizenId}/fhir-bundles")
+@register_call_factory("POST /record-system/citizens/{citizenId}/fhir-bundles")
 async def prepare_bundle(household):
     resources = [
         *(
@@ -105,14 +105,14 @@ async def prepare_bundle(household):
     )
 
 
-@prepares("POST /record-system/reports/{id}/status")
+@register_call_factory("POST /record-system/reports/{id}/status")
 async def prepare_status(household):
     await save_contacts(household.phone)
     body = {"status": "underReview", "message": "The clinic was asked."}
     return RouteCall(household.record_system, {"id": await household.add_report()}, body=body)
 
 
-@prepares("POST /record-system/system-notifications")
+@register_call_factory("POST /record-system/system-notifications")
 async def prepare_system_notification(household):
     body = {"id": household.generate_id(), "citizenId": household.citizen_id, "texts": TEXTS}
     return RouteCall(household.record_system, body=body)
