@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from datetime import datetime
 
 from gateway.citizens.schemas import ClinicalFact
 from gateway.citizens.service import RecordHolder
@@ -41,6 +42,8 @@ FACT_MAPPERS = {
 
 @dataclass
 class Conversion:
+    # The time of the newest resource, which dates the bundle's retractions.
+    updated_at: datetime | None
     documents: dict[str, RecordDocument] = field(default_factory=dict)
     # By list of the clinical summary, then by source id.
     facts: dict[str, dict[str, ClinicalFact]] = field(default_factory=dict)
@@ -50,6 +53,10 @@ class Conversion:
     sample_ids: set[str] = field(default_factory=set)
     observation_versions: ObservationVersions = field(default_factory=dict)
     skipped: list[SkippedResources] = field(default_factory=list)
+
+
+def find_latest_update(entries: list[Entry]) -> datetime | None:
+    return max(filter(None, (entry.updated_at for entry in entries)), default=None)
 
 
 def add_documents(
@@ -68,9 +75,8 @@ def add_samples(conversion: Conversion, context: MappingContext) -> None:
         with context.track_outcome():
             document_id = context.build_id(key)
             document = lab_result.map_sample(entries, context)
-            updated_at = max(filter(None, (entry.updated_at for entry in entries)), default=None)
             conversion.documents[document_id] = document.model_copy(
-                update={"id": document_id, "updated_at": updated_at}
+                update={"id": document_id, "updated_at": find_latest_update(entries)}
             )
             conversion.sample_ids.add(document_id)
 
@@ -111,7 +117,7 @@ def convert_bundle(content: bytes, holder: RecordHolder) -> Conversion:
     context = MappingContext(
         bundle, profile_id=holder.profile_id, translator=Translator(holder.language)
     )
-    conversion = Conversion()
+    conversion = Conversion(updated_at=find_latest_update(bundle.entries))
     for resource_type, mapper in DOCUMENT_MAPPERS.items():
         add_documents(conversion, context.list_entries(resource_type), mapper, context)
     # Each step takes the Observations that the steps before it left.

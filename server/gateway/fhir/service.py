@@ -63,7 +63,9 @@ async def import_bundle(
         changes += await ingestion.ingest_documents(connection, documents=batch)
     deleted_ids = [item for item in sorted(retracted_ids) if stored_versions[item].body]
     for document_id in deleted_ids:
-        await ingestion.delete_document(connection, document_id=document_id)
+        await ingestion.delete_document(
+            connection, document_id=document_id, deleted_at=conversion.updated_at
+        )
     await update_clinical_summary(
         connection, profile_id=holder.profile_id, apply_change=partial(merge_summary, conversion)
     )

@@ -120,3 +120,15 @@ async def test_older_bundle_removes_no_value_from_its_sample(import_bundle, get_
     await import_bundle(build_resource("DiagnosticReport"), HEMOGLOBIN, timestamp=OLDER)
 
     assert "Hemoglobin" in [document["title"] for document in await get_documents()]
+
+
+@pytest.mark.parametrize(("timestamp", "expected_count"), [(NEWER, 1), (OLDER, 0)])
+async def test_only_bundle_newer_than_retraction_restores_sample(
+    import_bundle, timestamp, expected_count
+):
+    await import_bundle(HEMOGLOBIN, timestamp=OLDER)
+    await import_bundle({**HEMOGLOBIN, "status": "entered-in-error"}, timestamp=OLDER)
+
+    result = await import_bundle(HEMOGLOBIN, timestamp=timestamp)
+
+    assert result["createdCount"] == expected_count
