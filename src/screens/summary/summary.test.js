@@ -89,6 +89,19 @@ describe("screen", () => {
     expect(screen.getAllByText("Not downloaded yet")).toHaveLength(4);
   });
 
+  it("does not call the sections of entries that were never downloaded empty", async () => {
+    await openSummary({ entries: RECORD.entries, mode: "offline", modeRoute: "POST /sync" });
+
+    expect(screen.getByText(/This summary is incomplete/)).toBeOnTheScreen();
+    expect(screen.getAllByText("Not downloaded yet")).toHaveLength(4);
+  });
+
+  it("is incomplete until the confirmed reports are known", async () => {
+    await openSummary({ ...RECORD, mode: "offline", modeRoute: "GET /reports" });
+
+    expect(screen.getByText(/This summary is incomplete/)).toBeOnTheScreen();
+  });
+
   it("closes a child's summary when the guardianship ends", async () => {
     const phone = await renderLinkedApp({ fixtures: { profiles: [PARENT, CHILD] } });
     await pressControl("radio", "Nikola");

@@ -6,7 +6,9 @@ import { listConditions, omitRetracted } from "../../utils/summary/clinicalFacts
 import { listMedicines } from "../../utils/summary/medicines";
 import { selectIsRecordDownloaded } from "../documents/documentSelectors";
 import { selectProfile } from "../profiles/profilesSlice";
+import { selectAreReportsDownloaded } from "../reports/reportsSlice";
 import { selectEntries } from "../userRecords/userRecordSelectors";
+import { selectAreUserRecordsDownloaded } from "../userRecords/userRecordsSlice";
 import { selectAnalyteIndex } from "./trendSelectors";
 import { selectValidDocuments, selectValidDocumentsOfType } from "./validDocuments";
 
@@ -49,6 +51,13 @@ const selectLatestResults = createSelector(selectAnalyteIndex, (index) =>
     .sort((first, second) => second.time - first.time),
 );
 
+const selectDownloadStatus = createSelector(
+  selectIsRecordDownloaded,
+  selectAreUserRecordsDownloaded,
+  selectAreReportsDownloaded,
+  (documents, entries, reports) => ({ documents, entries, reports }),
+);
+
 /** Returns the input of `describeSummary`, for the screen and the PDF alike. */
 export const selectHealthSummary = createSelector(
   selectAllergies,
@@ -57,14 +66,15 @@ export const selectHealthSummary = createSelector(
   selectVaccinations,
   selectLatestResults,
   selectEntries,
-  selectIsRecordDownloaded,
-  (allergies, conditions, medicines, vaccinations, labResults, entries, isDownloaded) => ({
+  selectDownloadStatus,
+  (allergies, conditions, medicines, vaccinations, labResults, entries, downloadStatus) => ({
     allergies,
     conditions,
     medicines,
     vaccinations,
     labResults,
     entries,
-    isDownloaded,
+    downloadStatus,
+    isDownloaded: Object.values(downloadStatus).every(Boolean),
   }),
 );

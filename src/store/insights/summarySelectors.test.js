@@ -97,7 +97,7 @@ describe("medicines", () => {
     }));
 
     expect(await loadMedicines([{ payload: { items } }])).toMatchObject([
-      { detail: "2 in the morning; 1 at night" },
+      { detail: "2 in the morning\n1 at night" },
     ]);
   });
 

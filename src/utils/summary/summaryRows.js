@@ -20,7 +20,11 @@ const TRANSLATED_STATUSES = [
   "onhold",
 ];
 
-const joinDistinct = (texts) => [...new Set(texts.filter(Boolean))].join("; ");
+const joinDistinct = (texts, separator = "; ") =>
+  [...new Set(texts.filter(Boolean))].join(separator);
+
+// One dose to a line, because a dose can itself contain "; ".
+const joinDoses = (doses) => joinDistinct(doses, "\n");
 
 const getFactStatusText = (fact, t) => {
   const key = getStatusKey(fact);
@@ -61,7 +65,7 @@ export const describeOwnEntry = (entry, locale) => ({
   isSelfEntered: true,
 });
 
-const getDose = ({ items }) => joinDistinct(items.map(({ dose }) => dose));
+const getDose = ({ items }) => joinDoses(items.map(({ dose }) => dose));
 
 const describeMedicineSource = ({ document, items, isOutdated }, showsDose, locale) => {
   const { t } = locale;
@@ -84,7 +88,7 @@ const describeMedicineSource = ({ document, items, isOutdated }, showsDose, loca
 
 export const describeMedicine = ({ name, state, facts, sources }, locale) => {
   const { t } = locale;
-  const officialDose = joinDistinct(facts.map(({ detail }) => detail));
+  const officialDose = joinDoses(facts.map(({ detail }) => detail));
   const dose = sources.map(getDose).find(Boolean) ?? officialDose;
   const officialSource = joinParts(
     t("summary.sources.officialList"),

@@ -9,7 +9,16 @@ import {
 } from "./summaryRows";
 
 const MEDICINE_STATES = ["current", "conflicting", "recent", "notCurrent"];
-const SECTIONS_FROM_DOCUMENTS = ["medicines", "conditions", "vaccinations", "labValues"];
+// An empty section says "none recorded" only once each of its sources has been downloaded.
+const SECTION_SOURCES = {
+  allergies: ["entries"],
+  medicines: ["documents"],
+  conditions: ["documents", "entries"],
+  bloodGroup: ["entries"],
+  emergencyContact: ["entries"],
+  vaccinations: ["documents"],
+  labValues: ["documents"],
+};
 
 const listRowsByGroup = (summary, locale) => {
   const { allergies, conditions, medicines, vaccinations, labResults, entries } = summary;
@@ -63,10 +72,9 @@ export const describeSummary = (summary, locale) => {
     name,
     title: t(`summary.sections.${name}`),
     note: name === "medicines" ? t("summary.medicineRule") : "",
-    emptyText:
-      !summary.isDownloaded && SECTIONS_FROM_DOCUMENTS.includes(name)
-        ? t("summary.notDownloaded")
-        : t("summary.noneRecorded"),
+    emptyText: SECTION_SOURCES[name].every((source) => summary.downloadStatus[source])
+      ? t("summary.noneRecorded")
+      : t("summary.notDownloaded"),
     groups: Object.entries(rowsByGroup)
       .map(([groupName, rows], index) => ({
         name: groupName,
