@@ -16,7 +16,10 @@ test("links by QR and reads a lab result", async ({ app, page }) => {
   await expect(app.getControl("button", "Hemoglobin, 112 g/L, Below range")).toBeVisible();
 });
 
-test("a child whom the record system no longer lists leaves the phone", async ({ app, page }) => {
+test("a child whom the record system no longer lists is removed from the phone", async ({
+  app,
+  page,
+}) => {
   const child = await enrolCitizen({ displayName: "Nikola Petrov" });
   const parent = await enrolCitizen({ childCitizenIds: [child.citizenId] });
   await app.link(parent.citizenId);

@@ -60,7 +60,7 @@ const runSteps = async (steps, { editsOwnNotesOnly }) => {
   const getAuthor = (phone) => `Phone ${phones.indexOf(phone)}`;
 
   // A form that is still open holds the note as it was then, whatever has synced since.
-  const takeNote = (phone, index) => {
+  const chooseNote = (phone, index) => {
     const notes = phone
       .getNotes()
       .filter(({ text }) => !editsOwnNotesOnly || text.startsWith(getAuthor(phone)))
@@ -84,9 +84,9 @@ const runSteps = async (steps, { editsOwnNotesOnly }) => {
 
   const actions = {
     create: (phone) => saveNote(phone),
-    edit: (phone, { index }) => saveNote(phone, takeNote(phone, index)),
-    delete: (phone, { index }) => deleteNote(phone, takeNote(phone, index)),
-    openForm: (phone, { index }) => openedNotes.set(phone, takeNote(phone, index)),
+    edit: (phone, { index }) => saveNote(phone, chooseNote(phone, index)),
+    delete: (phone, { index }) => deleteNote(phone, chooseNote(phone, index)),
+    openForm: (phone, { index }) => openedNotes.set(phone, chooseNote(phone, index)),
     sync: (phone, { fault }) => phone.sync(fault),
     deliverRequest: (phone, { index }) => phone.deliverRequest(index),
     deliverResponse: (phone) => phone.deliverResponse(),

@@ -11,7 +11,7 @@ const recordSystem = axios.create({
   baseURL: `${process.env.EXPO_PUBLIC_FAKE_RECORD_SYSTEM_URL}/api`,
 });
 
-/** Stands in for the camera: each chip "scans" a code from the fake record system. */
+/** A fake of the camera: each chip "scans" a code from the fake record system. */
 const FakeViewfinder = ({ onScan }) => {
   const [citizens, setCitizens] = useState([]);
 

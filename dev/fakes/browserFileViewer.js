@@ -1,4 +1,4 @@
-/** Hands the file to the browser as a download, in place of the phone's viewer. */
+/** Downloads the file in the browser, instead of opening the phone's viewer. */
 export const browserFileViewer = {
   openFile: async ({ fileName, contentType, bytes }) => {
     const link = document.createElement("a");

@@ -13,7 +13,7 @@ import FakeDateTimePicker from "./FakeDateTimePicker";
 import { createFakeAsyncStorage, createFakeKeychain } from "./fakeStorage";
 import FakeViewfinder from "./FakeViewfinder";
 
-const doNothing = async () => {};
+const noop = async () => {};
 
 /** Set `localStorage["fake.<name>"] = "true"` in the console to change how a fake answers. */
 const isFlagSet = (name) => localStorage.getItem(`fake.${name}`) === "true";
@@ -48,14 +48,14 @@ export const createBrowserServices = (config) => {
     gateway,
     push: createBrowserPushService({ config, gateway }),
     asyncStorage: createFakeAsyncStorage(createLocalStorageMap("asyncStorage.")),
-    hideSplashScreen: doNothing,
+    hideSplashScreen: noop,
     DateTimePicker: FakeDateTimePicker,
     appState,
     biometrics: {
       isAvailable: async () => isFlagSet("biometricsAvailable"),
       authenticate: async ({ promptMessage }) => window.confirm(promptMessage),
     },
-    brightness: { maximize: async () => doNothing },
+    brightness: { maximize: async () => noop },
     camera: {
       Viewfinder: FakeViewfinder,
       hasPermission: hasCameraPermission,
@@ -65,16 +65,16 @@ export const createBrowserServices = (config) => {
     deviceInfo: { ...deviceInfo, modelName: "Browser preview" },
     files: createBrowserFiles(),
     fileViewer: browserFileViewer,
-    haptics: { signalSuccess: doNothing, signalError: doNothing },
+    haptics: { signalSuccess: noop, signalError: noop },
     keychain: createFakeKeychain(createLocalStorageMap("keychain.")),
     links: {
       openInAppBrowser: (url) => Linking.openURL(url),
       openUrl: (url) => Linking.openURL(url),
-      openAppSettings: doNothing,
+      openAppSettings: noop,
     },
     network,
     pdfSharing: browserPdfSharing,
-    screenPrivacy: { setProtected: doNothing },
-    temporaryFiles: { clear: doNothing },
+    screenPrivacy: { setProtected: noop },
+    temporaryFiles: { clear: noop },
   };
 };

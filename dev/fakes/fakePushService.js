@@ -2,7 +2,7 @@ import { createEmitter } from "./emitter";
 
 /**
  * A PushService that a script drives. `emitMessages`, `pressNotification` and `runBackgroundTask`
- * play the gateway, the user and the operating system; `state` records what the app did.
+ * simulate the gateway, the user and the operating system; `state` records what the app did.
  */
 export const createFakePushService = ({ grantsPermission = true, isGranted = false } = {}) => {
   const messages = createEmitter();

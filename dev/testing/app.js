@@ -5,11 +5,11 @@ import { PIN } from "./fixtures";
 import { createLinkedPhone, restartPhone, syncPhone, waitUntilIdle } from "./phone";
 
 /** Lets the phone's running sync and writes finish. */
-export const settleApp = (phone) => act(() => waitUntilIdle(phone));
+export const waitUntilAppIdle = (phone) => act(() => waitUntilIdle(phone));
 
 export const renderApp = async (phone) => {
   render(<App services={phone.services} store={phone.store} />);
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
   return phone;
 };
 

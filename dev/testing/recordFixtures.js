@@ -5,8 +5,7 @@ import { HEMOGLOBIN, PARENT, buildLabResult, buildPrescription } from "./fixture
 export const getRelativeDate = (dayCount) => addToCalendarDate(getToday(), dayCount, "days");
 
 /** Returns local noon of that date, in UTC. */
-export const getRelativeTime = (dayCount) =>
-  new Date(`${getRelativeDate(dayCount)}T12:00`).toISOString();
+const getRelativeTime = (dayCount) => new Date(`${getRelativeDate(dayCount)}T12:00`).toISOString();
 
 export const buildProfile = (facts) => ({
   ...PARENT,

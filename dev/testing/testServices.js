@@ -41,7 +41,7 @@ const createFakeCamera = () => {
   };
 };
 
-/** The part of a phone that outlasts a restart of the app. */
+/** The part of a phone that persists across a restart of the app. */
 export const createDisk = () => ({
   keychain: createFakeKeychain(),
   asyncStorage: createFakeAsyncStorage(),

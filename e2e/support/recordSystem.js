@@ -28,15 +28,15 @@ export const enrolCitizen = async (overrides) => {
   return citizen;
 };
 
-/** Files `documents` under the citizen, with ids of their own, and returns them. */
+/** Ingests `documents` for the citizen, with ids of their own, and returns them. */
 export const ingestDocuments = async ({ profileId }, documents, options) => {
-  const filed = documents.map((document) => ({
+  const ingestedDocuments = documents.map((document) => ({
     ...document,
     id: `doc-${randomUUID().slice(0, 8)}`,
     profileId,
   }));
-  await recordSystem.post("/documents", { documents: filed, ...options });
-  return filed;
+  await recordSystem.post("/documents", { documents: ingestedDocuments, ...options });
+  return ingestedDocuments;
 };
 
 export const createPairingPayload = async (citizenId) =>

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 
 import { selectIsLocked } from "../store/lock/lockSlice";
 
-/** Has the screen reader speak `text` when it appears or changes. */
+/** Announces `text` to the screen reader when it appears or changes. */
 export const useAnnouncement = (text, { whileLocked = false } = {}) => {
   const isMuted = useSelector(selectIsLocked) && !whileLocked;
   useEffect(() => {

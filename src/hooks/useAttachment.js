@@ -16,19 +16,19 @@ export const useAttachment = (document, attachment) => {
   const [isSaved, setIsSaved] = useState(false);
   const [progress, setProgress] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
-  const isBusy = useRef(false);
+  const isBusyRef = useRef(false);
 
   useEffect(() => {
     dispatch(hasOfflineCopy(document.profileId, attachment.id)).then(setIsSaved);
   }, [dispatch, document.profileId, attachment.id]);
 
   // A slow download must not open a viewer over another screen, another app or the lock.
-  const isStillShown = () =>
+  const isScreenVisible = () =>
     navigation.isFocused() &&
     appState.getStatus() === "active" &&
     !selectIsLocked(store.getState());
 
-  const load = async () => {
+  const loadFile = async () => {
     let isLoading = true;
     // axios throttles progress events, so one can arrive after a download has failed.
     const onProgress = (fraction) => isLoading && setProgress(fraction);
@@ -41,19 +41,19 @@ export const useAttachment = (document, attachment) => {
   };
 
   const open = async () => {
-    if (isBusy.current) return;
-    isBusy.current = true;
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
     setErrorCode(null);
     try {
-      const { bytes, isSaved: wasSaved } = await load();
+      const { bytes, isSaved: wasSaved } = await loadFile();
       setIsSaved(wasSaved);
       if (!wasSaved) setErrorCode("not_saved");
       const { fileName, contentType } = attachment;
-      if (isStillShown()) await fileViewer.openFile({ fileName, contentType, bytes });
+      if (isScreenVisible()) await fileViewer.openFile({ fileName, contentType, bytes });
     } catch (error) {
       setErrorCode(error.code === "no_viewer" ? error.code : getErrorCode(error));
     } finally {
-      isBusy.current = false;
+      isBusyRef.current = false;
     }
   };
 

@@ -5,7 +5,7 @@ import { appLocked } from "../store/lock/lockSlice";
 import { shouldLockAfter } from "../utils/lockRules";
 import { useServices } from "./useServices";
 
-/** Locks the app when it returns after too long away. */
+/** Locks the app when it becomes active after the background timeout. */
 export const useAutoLock = () => {
   const dispatch = useDispatch();
   const { appState } = useServices();

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Takes over Android's back button while the component is mounted. */
+/** Overrides Android's back button while the component is mounted. */
 export const useBackButton = (onPress) => {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {

@@ -5,7 +5,7 @@ const LARGE_FONT_SCALE = 1.4;
 
 /**
  * `isCompact`: the screen is narrow for its text size, so side-by-side text should stack.
- * `hasLargeText`: decoration should give way to text.
+ * `hasLargeText`: decoration should be hidden, to leave its width to text.
  */
 export const useLayout = () => {
   const { width, height, fontScale } = useWindowDimensions();

@@ -15,19 +15,19 @@ export const usePushMessages = () => {
 
   useEffect(() => {
     // Also on "unauthorized": the sync's own response decides whether the phone is erased.
-    const connect = () => push.onMessage(() => dispatch(synchronize()));
-    let disconnect = connect();
+    const connectSocket = () => push.onMessage(() => dispatch(synchronize()));
+    let disconnectSocket = connectSocket();
     // A suspension or a change of network can break the socket without closing it.
-    const reconnect = () => {
-      disconnect();
-      disconnect = connect();
+    const reconnectSocket = () => {
+      disconnectSocket();
+      disconnectSocket = connectSocket();
     };
-    const stopAppState = appState.onChange((status) => status === "active" && reconnect());
-    const stopNetwork = network.onChange(reconnect);
+    const stopAppState = appState.onChange((status) => status === "active" && reconnectSocket());
+    const stopNetwork = network.onChange(reconnectSocket);
     return () => {
       stopAppState();
       stopNetwork();
-      disconnect();
+      disconnectSocket();
     };
   }, [push, appState, network, dispatch, deviceId]);
 };

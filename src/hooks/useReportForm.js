@@ -34,7 +34,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
   });
 
   /** Resolves to whether the result of `action` is on disk. */
-  const save = async (action) => {
+  const saveAction = async (action) => {
     const isSaved = await dispatch(saveChange(action)).then(
       () => true,
       () => false,
@@ -53,7 +53,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
   });
 
   const submit = handleSubmit(async ({ comment }) => {
-    if (!(await save(reportQueued(buildFields(cleanRecordText(comment)))))) return;
+    if (!(await saveAction(reportQueued(buildFields(cleanRecordText(comment)))))) return;
     allowLeaving();
     navigation.popTo(ROUTES.reports);
     dispatch(snackbarShown(t("reports.form.saved")));
@@ -62,14 +62,14 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
   });
 
   const deleteDraft = async () => {
-    if (!(await save(draftDeleted(reportId)))) return;
+    if (!(await saveAction(draftDeleted(reportId)))) return;
     allowLeaving();
     navigation.goBack();
     dispatch(snackbarShown(t("reports.form.draftDeleted")));
   };
 
   const commentRules = {
-    onChange: ({ target }) => save(draftSaved(buildFields(target.value))),
+    onChange: ({ target }) => saveAction(draftSaved(buildFields(target.value))),
     validate: (comment) =>
       countCharacters(cleanRecordText(comment)) <= MAX_COMMENT_LENGTH ||
       t("reports.form.commentTooLong", { maxLength: MAX_COMMENT_LENGTH }),

@@ -17,14 +17,14 @@ export const useSyncTriggers = () => {
   const attemptCountRef = useRef(0);
 
   useEffect(() => {
-    const syncNow = () => {
+    const startSync = () => {
       attemptCountRef.current = 0;
       dispatch(synchronize());
     };
-    syncNow();
-    const stopAppState = appState.onChange((status) => status === "active" && syncNow());
+    startSync();
+    const stopAppState = appState.onChange((status) => status === "active" && startSync());
     // Losing the network syncs too: only a failed request shows that the gateway is unreachable.
-    const stopNetwork = network.onChange(syncNow);
+    const stopNetwork = network.onChange(startSync);
     return () => {
       stopAppState();
       stopNetwork();

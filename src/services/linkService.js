@@ -7,7 +7,7 @@
 export const createLink = (gateway, linkRequest) =>
   gateway.request({ method: "POST", url: "/link", data: linkRequest, isPublic: true });
 
-/** Takes `credential` explicitly, because the client has forgotten it by the time of this call. */
+/** Takes `credential` explicitly, because the client has cleared it by the time of this call. */
 export const deleteLink = (gateway, credential) =>
   gateway.request({
     method: "DELETE",
@@ -15,6 +15,3 @@ export const deleteLink = (gateway, credential) =>
     headers: { Authorization: `Bearer ${credential}` },
     isPublic: true,
   });
-
-/** @returns {Promise<Schemas["Revisions"]>} */
-export const fetchRevisions = (gateway) => gateway.request({ url: "/revisions" });

@@ -4,4 +4,4 @@
 export const fetchNotifications = (gateway) => gateway.request({ url: "/notifications" });
 
 export const sendReadStatus = (gateway, ids) =>
-  gateway.request({ method: "post", url: "/notifications/read", data: { ids } });
+  gateway.request({ method: "POST", url: "/notifications/read", data: { ids } });

@@ -45,7 +45,7 @@ it("sends the credential in the first message, not in the URL", async () => {
   expect(sockets[0].send.mock.calls).toEqual([['{"deviceCredential":"credential-1"}']]);
 });
 
-it("passes on a message", async () => {
+it("forwards a message", async () => {
   const { listener } = await connectSocket();
 
   sockets[0].emit("message", { data: '{"type":"changed"}' });

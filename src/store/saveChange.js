@@ -13,7 +13,7 @@ export const saveChange =
     try {
       await persistence.flush();
     } catch (error) {
-      // A slice that has changed again since is left alone, to keep that later change.
+      // A slice that has changed again since is not reverted, to keep that later change.
       const undoneSlices = Object.entries(stateBefore).filter(
         ([name]) => getState()[name] === stateAfter[name],
       );

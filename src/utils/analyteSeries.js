@@ -46,9 +46,9 @@ export const indexAnalyteSeries = (documents) => {
     getNameAndUnitKey,
   );
   const inferCode = (analyte) => {
-    const namesakes = codedVariants.get(getNameAndUnitKey(analyte)) ?? [];
-    const codes = new Set(namesakes.map(({ loincCode }) => loincCode));
-    return codes.size === 1 ? namesakes[0].loincCode : null;
+    const nameMatches = codedVariants.get(getNameAndUnitKey(analyte)) ?? [];
+    const codes = new Set(nameMatches.map(({ loincCode }) => loincCode));
+    return codes.size === 1 ? nameMatches[0].loincCode : null;
   };
   const getSeriesKey = (analyte) => {
     const code = analyte.loincCode || inferCode(analyte);

@@ -20,7 +20,7 @@ const formatRange = ({ refLow, refHigh, refText }, { t, formatNumber }) => {
   return refText ?? "";
 };
 
-const spellOutComparator = (valueText, t) => {
+const formatSpokenComparator = (valueText, t) => {
   const [, comparator, value] = COMPARATOR_PATTERN.exec(valueText) ?? [];
   return comparator ? t(`analytes.spoken.${COMPARATOR_KEYS[comparator]}`, { value }) : valueText;
 };
@@ -35,7 +35,7 @@ export const describeAnalyte = (analyte, locale) => {
   const markerText = marker ? t(`analytes.markers.${marker}`) : "";
   const spokenText = joinSpokenParts(
     analyte.name,
-    `${spellOutComparator(valueText, t)} ${analyte.unit ?? ""}`.trim(),
+    `${formatSpokenComparator(valueText, t)} ${analyte.unit ?? ""}`.trim(),
     markerText,
     rangeText && t("analytes.range.label", { range: rangeText }),
   );

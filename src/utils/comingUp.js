@@ -1,18 +1,17 @@
 import { addToCalendarDate } from "./dates";
+import { hasUsableStatus } from "./documentStatus";
 import { getNameKey } from "./nameKey";
 
 const EXPIRY_NOTICE_DAYS = 14;
 const DUE_NOTICE_DAYS = 30;
 const MAX_OVERDUE_DAYS = 90;
 
-export const USABLE_STATUSES = ["active", "partiallyDispensed"];
-
-const isUsedUp = ({ items, repeatCount }) =>
+const isFullyDispensed = ({ items, repeatCount }) =>
   !repeatCount && items?.length > 0 && items.every(({ dispensed }) => dispensed);
 
 const listExpiries = (documents) =>
   documents
-    .filter(({ status, payload }) => USABLE_STATUSES.includes(status) && !isUsedUp(payload))
+    .filter((document) => hasUsableStatus(document) && !isFullyDispensed(document.payload))
     .map((document) => ({
       kind: "expiry",
       title: document.title,

@@ -1,8 +1,8 @@
 import { getDocumentType } from "../constant/documentTypes";
 import { getIssueDate } from "./dates";
-import { createSearchMatcher, normalizeSearchText } from "./text";
-
-const searchTextCache = new WeakMap();
+import { memoizeByIdentity } from "./memoizeByIdentity";
+import { getNoteSearchText } from "./noteSearch";
+import { createSearchMatcher, normalizeSearchText } from "./searchText";
 
 const buildSearchText = ({ type, title, issuerName, facilityName, diagnosisCodes, payload }) => {
   const textFields = Object.entries(getDocumentType(type).fields)
@@ -22,19 +22,7 @@ const buildSearchText = ({ type, title, issuerName, facilityName, diagnosisCodes
   return normalizeSearchText(parts.join("\n"));
 };
 
-const buildNoteSearchText = ({ text }) => normalizeSearchText(text);
-
-const cacheSearchText = (item, buildText) => {
-  const text = buildText(item);
-  searchTextCache.set(item, text);
-  return text;
-};
-
-export const getSearchText = (document) =>
-  searchTextCache.get(document) ?? cacheSearchText(document, buildSearchText);
-
-export const getNoteSearchText = (note) =>
-  searchTextCache.get(note) ?? cacheSearchText(note, buildNoteSearchText);
+export const getSearchText = memoizeByIdentity(buildSearchText);
 
 /** A document matches if it and the `notes` attached to it contain every word of `query`. */
 export const filterByText = (documents, query, notes = []) => {
@@ -50,13 +38,6 @@ export const filterByText = (documents, query, notes = []) => {
   return documents.filter((document) =>
     matchesQuery(getSearchText(document) + (noteTexts.get(document.id) ?? "")),
   );
-};
-
-/** Returns the notes that contain every word of `query`, and none for a blank `query`. */
-export const searchNotes = (notes, query) => {
-  if (!query.trim()) return [];
-  const matchesQuery = createSearchMatcher(query);
-  return notes.filter((note) => matchesQuery(getNoteSearchText(note)));
 };
 
 // A month sorts as the prefix of its days, so a partial date matches any range that it overlaps.

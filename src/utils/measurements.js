@@ -1,5 +1,6 @@
 import { MEASUREMENT_PRESETS } from "../constant/personalEntries";
-import { normalizeSearchText } from "./text";
+import { groupBy } from "./groupBy";
+import { normalizeSearchText } from "./searchText";
 
 const STORED_NUMBERS_PATTERN = /^-?\d+(\.\d+)?(\/\d+(\.\d+)?)?$/;
 
@@ -14,11 +15,7 @@ export const getSeriesKey = ({ label, unit }) =>
   JSON.stringify([normalizeSearchText(label), unit ?? ""]);
 
 /** Returns one array of measurements for each series, in the order of `measurements`. */
-export const groupBySeries = (measurements) => {
-  const seriesByKey = {};
-  for (const entry of measurements) (seriesByKey[getSeriesKey(entry)] ??= []).push(entry);
-  return Object.values(seriesByKey);
-};
+export const groupBySeries = (measurements) => [...groupBy(measurements, getSeriesKey).values()];
 
 /** Returns the numbers of a stored value: one, two for "118/76", or none for text. */
 export const getMeasurementNumbers = ({ value }) =>

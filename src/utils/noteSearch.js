@@ -1,18 +1,13 @@
-import { createSearchMatcher, normalizeSearchText } from "./text";
+import { memoizeByIdentity } from "./memoizeByIdentity";
+import { createSearchMatcher, normalizeSearchText } from "./searchText";
 
-const searchTextCache = new WeakMap();
-
-const getSearchText = (note) => {
-  if (!searchTextCache.has(note)) searchTextCache.set(note, normalizeSearchText(note.text));
-  return searchTextCache.get(note);
-};
+export const getNoteSearchText = memoizeByIdentity(({ text }) => normalizeSearchText(text));
 
 /** Keeps the notes that have each word of `query` in their text or their document's title. */
-export const filterNotes = (notes, query, documents) => {
-  if (query.trim() === "") return notes;
-  const isMatch = createSearchMatcher(query);
+export const filterNotes = (notes, query, documents = []) => {
+  if (!query.trim()) return notes;
+  const matchesQuery = createSearchMatcher(query);
   const titlesById = new Map(documents.map(({ id, title }) => [id, title]));
-  return notes.filter((note) =>
-    isMatch(`${getSearchText(note)} ${normalizeSearchText(titlesById.get(note.documentId) ?? "")}`),
-  );
+  const getTitleText = ({ documentId }) => normalizeSearchText(titlesById.get(documentId) ?? "");
+  return notes.filter((note) => matchesQuery(`${getNoteSearchText(note)} ${getTitleText(note)}`));
 };

@@ -8,9 +8,10 @@ import {
   pressButton,
   renderLinkedApp,
   restartApp,
+  setAppStatus,
   setOnline,
-  settleApp,
   syncApp,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { buildLabResult } from "../../../dev/testing/fixtures";
 import { unlinkDevice } from "../../store/link/linkThunks";
@@ -59,15 +60,15 @@ const startDownload = async ({ services: { gateway } }) => {
     responseType: "arraybuffer",
     expectedContentType: LETTER.contentType,
   });
-  let deliver;
+  let resolveRequest;
   jest.spyOn(gateway, "request").mockImplementation((config) => {
     if (!config.onDownloadProgress) return request(config);
     config.onDownloadProgress({ loaded: CONTENT.length / 2 });
-    return new Promise((resolve) => (deliver = resolve));
+    return new Promise((resolve) => (resolveRequest = resolve));
   });
   await pressLetter();
   await screen.findByRole("progressbar");
-  return () => act(async () => deliver(response));
+  return () => act(async () => resolveRequest(response));
 };
 
 it("lists a file without downloading it", async () => {
@@ -185,7 +186,7 @@ it("says when no app can open the file", async () => {
 it.each([
   ["the user went back", () => pressButton("Back")],
   ["the app locked", (phone) => act(async () => phone.store.dispatch(appLocked()))],
-  ["the app was left", (phone) => act(async () => phone.services.appState.setStatus("background"))],
+  ["the app was left", (phone) => setAppStatus(phone, "background")],
 ])("keeps the file but opens no viewer if %s during the download", async (_, interrupt) => {
   const phone = await showLetter();
   const finishDownload = await startDownload(phone);
@@ -194,7 +195,7 @@ it.each([
   await finishDownload();
 
   await waitFor(() => expect(phone.disk.files.entries.size).toBe(2));
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
   expect(phone.services.fileViewer.openFile).not.toHaveBeenCalled();
 });
 
@@ -205,7 +206,7 @@ it("drops a download that ends after an unlink", async () => {
 
   await finishDownload();
 
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
   expect(phone.disk.files.entries.size).toBe(0);
   expect(phone.services.fileViewer.openFile).not.toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { openDocument, pressButton, renderLinkedApp } from "../../../dev/testing/app";
 import { buildLabResult } from "../../../dev/testing/fixtures";
-import { buildOwnNote } from "../../../dev/testing/recordFixtures";
+import { buildNote } from "../../../dev/testing/userRecordFixtures";
 
 const LAB_RESULT = buildLabResult();
 
@@ -27,11 +27,11 @@ it("shares the document under a readable file name", async () => {
 });
 
 it("keeps the user's notes out of the PDF", async () => {
-  const sharePdf = await openLabResult({ notes: [buildOwnNote({ documentId: LAB_RESULT.id })] });
+  const sharePdf = await openLabResult({ notes: [buildNote({ documentId: LAB_RESULT.id })] });
 
   await pressButton("Share as PDF");
 
-  expect(sharePdf.mock.lastCall[0].html).not.toContain("green tea");
+  expect(sharePdf.mock.lastCall[0].html).not.toContain(buildNote().text);
 });
 
 it("marks a document whose report was confirmed", async () => {

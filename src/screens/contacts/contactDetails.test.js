@@ -6,8 +6,8 @@ import {
   pressControl,
   renderLinkedApp,
   setOnline,
-  settleApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { buildLabResult } from "../../../dev/testing/fixtures";
 import { CONTACTS } from "../../../dev/testing/reportFixtures";
@@ -60,7 +60,7 @@ it("removes the contact details after a confirmation", async () => {
   await pressButton("Remove contact details");
   await pressButton("Remove");
   await screen.findByText("Contact details removed");
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
 
   expect(await getSavedContacts(phone)).toBeNull();
 });

@@ -111,7 +111,7 @@ describe("changes while open", () => {
     expect(screen.getByText(/was cancelled and is no longer valid/)).toBeVisible();
   });
 
-  it("says that a deleted document is gone", async () => {
+  it("says that a document was deleted", async () => {
     const phone = await showDocument(buildPrescription());
 
     await syncApp(phone, { documents: [] });

@@ -78,7 +78,7 @@ it("names a reversed date range", async () => {
   expect(screen.getByText("The end date is before the start date.")).toBeVisible();
 });
 
-it("tells no match apart from an empty category", async () => {
+it("distinguishes no match from an empty category", async () => {
   await openLabResults();
 
   await typeText("Search lab results", "xyz");

@@ -6,8 +6,9 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  settleApp,
+  setAppStatus,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { PAIRING_PAYLOAD, PIN, buildLabResult } from "../../../dev/testing/fixtures";
 import { launchPhone } from "../../../dev/testing/phone";
@@ -33,7 +34,7 @@ describe("acceptance", () => {
 
     await scanCode(phone);
     await screen.findByText("Choose a PIN");
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
     await choosePin(PIN);
     await choosePin(PIN);
 
@@ -65,6 +66,16 @@ describe("scanner", () => {
     expect(await screen.findByText(reason)).toBeVisible();
   });
 
+  it("gives the reason for a code that the gateway cannot read", async () => {
+    const phone = await openScanner();
+    const rejection = { route: "POST /link", status: 422, code: "unreadable" };
+    await phone.scenario.update({ rejection });
+
+    await scanCode(phone);
+
+    expect(await screen.findByText("Code not recognised")).toBeVisible();
+  });
+
   it("sends one request for a code reported five times in a tick", async () => {
     const phone = await openScanner();
 
@@ -74,7 +85,7 @@ describe("scanner", () => {
         .forEach((text) => phone.services.camera.scan(text)),
     );
     await screen.findByText("Choose a PIN");
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
 
     expect(await phone.scenario.getRequests("POST /link")).toHaveLength(1);
   });
@@ -115,7 +126,7 @@ describe("scanner", () => {
     await pressButton("Link with QR");
     await pressButton("Open settings");
 
-    await act(async () => phone.services.appState.setStatus("active"));
+    await setAppStatus(phone, "active");
     await scanCode(phone);
 
     expect(await screen.findByText("Choose a PIN")).toBeVisible();
@@ -149,7 +160,7 @@ describe("setting the PIN", () => {
     const phone = await openScanner();
     await scanCode(phone);
     await screen.findByText("Choose a PIN");
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
     return phone;
   };
 
@@ -196,6 +207,15 @@ describe("Welcome", () => {
     expect(phone.services.links.openUrl).toHaveBeenCalledWith(
       `${phone.scenario.gatewayUrl}/sign-in`,
     );
+  });
+
+  it("changes the language before linking", async () => {
+    await renderApp(await launchPhone());
+    await pressButton(/English/);
+
+    await pressControl("radio", "Български");
+
+    expect(await screen.findByRole("heading", { name: "Език" })).toBeVisible();
   });
 
   it("follows the phone's language", async () => {

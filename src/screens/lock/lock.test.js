@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   enterPin,
@@ -7,11 +7,12 @@ import {
   renderLinkedApp,
   restartApp,
   setAppStatus,
-  settleApp,
   syncApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { buildLabResult } from "../../../dev/testing/fixtures";
+import { selectPin } from "../../store/lock/lockSlice";
 import { setBiometricsEnabled } from "../../store/lock/pinThunks";
 
 const MINUTE_MS = 60_000;
@@ -20,11 +21,11 @@ const WRONG_PIN = "0000";
 const shiftClock = (offsetMs) =>
   jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + offsetMs);
 
-const leaveFor = async (phone, durationMs) => {
+const simulateBackgroundPeriod = async (phone, durationMs) => {
   await setAppStatus(phone, "background");
   shiftClock(durationMs);
   await setAppStatus(phone, "active");
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
 };
 
 const renderLockedApp = async () => restartApp(await renderLinkedApp());
@@ -32,7 +33,7 @@ const renderLockedApp = async () => restartApp(await renderLinkedApp());
 const enterWrongPins = async (phone, count) => {
   for (let attempt = 0; attempt < count; attempt += 1) {
     await enterPin(WRONG_PIN);
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
   }
 };
 
@@ -50,12 +51,12 @@ describe("locking", () => {
     ["five minutes in the background", 5 * MINUTE_MS],
     ["the clock is set backwards", -MINUTE_MS],
   ])("locks after %s", async (_, durationMs) => {
-    await leaveFor(await renderLinkedApp(), durationMs);
+    await simulateBackgroundPeriod(await renderLinkedApp(), durationMs);
 
     expect(screen.getByText("Enter your PIN")).toBeVisible();
   });
 
-  it("locks when the views are destroyed but the process lives on", async () => {
+  it("locks when the views are destroyed but the process keeps running", async () => {
     const phone = await renderLinkedApp();
 
     screen.unmount();
@@ -65,7 +66,7 @@ describe("locking", () => {
   });
 
   it("stays open after four minutes in the background", async () => {
-    await leaveFor(await renderLinkedApp(), 4 * MINUTE_MS);
+    await simulateBackgroundPeriod(await renderLinkedApp(), 4 * MINUTE_MS);
 
     expect(await findHome()).toBeVisible();
   });
@@ -74,7 +75,7 @@ describe("locking", () => {
     const phone = await renderLinkedApp({ fixtures: { documents: [buildLabResult()] } });
     await pressButton(/^Lab results, /);
     await typeText("Search lab results", "blood");
-    await leaveFor(phone, 5 * MINUTE_MS);
+    await simulateBackgroundPeriod(phone, 5 * MINUTE_MS);
 
     await enterPin();
 
@@ -111,6 +112,19 @@ describe("wrong PINs", () => {
     await restartApp(phone);
 
     expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
+  });
+
+  it("ends the lockout on time after the clock is set backwards", async () => {
+    const phone = await renderLockedApp();
+    await enterWrongPins(phone, 5);
+    shiftClock(-60 * MINUTE_MS);
+    await waitFor(() =>
+      expect(selectPin(phone.store.getState()).lastFailureTime).toBeLessThanOrEqual(Date.now()),
+    );
+
+    shiftClock(-59 * MINUTE_MS);
+
+    expect(await screen.findByRole("button", { name: "1", disabled: false })).toBeVisible();
   });
 
   it("opens the intact record after the lockout", async () => {

@@ -7,11 +7,12 @@ import {
   renderLinkedApp,
   restartApp,
   setOnline,
-  settleApp,
   syncApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { CHILD, PARENT, buildPrescription } from "../../../dev/testing/fixtures";
+import { addNote } from "../../../dev/testing/notes";
 import { buildNote } from "../../../dev/testing/userRecordFixtures";
 
 const TWO_VERSIONS = [
@@ -43,7 +44,7 @@ const deleteOpenNote = async () => {
 };
 
 const getGatewayTexts = async (phone) => {
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
   return (await phone.scenario.getState()).notes.map(({ text }) => text);
 };
 
@@ -151,6 +152,16 @@ describe("notes list", () => {
     await pressButton(/^Medical notes/);
 
     expect(getCard("Headache")).toHaveTextContent(/Waiting to sync/);
+  });
+
+  it("opens a rejected note with the gateway's reason", async () => {
+    const phone = await openNotes();
+    await addNote(phone, "x".repeat(5001));
+    await syncApp(phone);
+
+    await pressButton(/Could not sync/);
+
+    expect(screen.getByText(/too long for the record service/)).toBeVisible();
   });
 
   it("searches without regard to case", async () => {

@@ -6,8 +6,8 @@ import {
   pressControl,
   renderLinkedApp,
   restartApp,
-  settleApp,
   syncApp,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { CHILD, PARENT, buildLabResult } from "../../../dev/testing/fixtures";
 import { buildNotification, buildSystemMessage } from "../../../dev/testing/notificationFixtures";
@@ -84,7 +84,7 @@ describe("list", () => {
     const phone = await openNotifications();
 
     await pressButton(/New lab result/);
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
 
     const [request] = await phone.scenario.getRequests("POST /notifications/read");
     expect(request.body).toEqual({ ids: ["n-1"] });
@@ -173,7 +173,7 @@ describe("notification pressed outside the app", () => {
     expect(await screen.findByText("Hemoglobin")).toBeVisible();
   });
 
-  it("opens the list if its item is gone", async () => {
+  it("opens the list if its item was deleted", async () => {
     const phone = await renderLinkedApp({ fixtures: FIXTURES });
 
     await pressNotification(phone, "n-deleted");

@@ -1,11 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import {
   pressButton,
   pressControl,
   renderLinkedApp,
-  settleApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { buildEntry } from "../../../dev/testing/userRecordFixtures";
 
@@ -27,7 +28,7 @@ const startEntry = async (kindTitle) => {
 const saveEntry = async (phone) => {
   await pressButton("Save");
   await waitFor(() => expect(screen.queryByRole("button", { name: "Save" })).toBeNull());
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
   return (await phone.scenario.getState()).entries;
 };
 
@@ -49,6 +50,18 @@ it("stores a weight typed as 93,5 as 93.5", async () => {
   await typeText("Value (kg)", "93,5");
 
   expect(await saveEntry(phone)).toMatchObject([{ label: "weight", value: "93.5", unit: "kg" }]);
+});
+
+it("stores the optional time of a measurement", async () => {
+  const phone = await openPersonalRecord();
+  await startEntry("Measurement");
+  await typeText("Value (kg)", "93");
+
+  await pressButton(/^Time \(optional\)/);
+  await typeText("Fake time picker", "07:30");
+  if (Platform.OS === "ios") await pressButton("Done");
+
+  expect(await saveEntry(phone)).toMatchObject([{ recordedTime: "07:30" }]);
 });
 
 it("takes blood pressure as two values", async () => {

@@ -4,7 +4,7 @@ import { openDocument, pressButton, renderLinkedApp, syncApp } from "../../../de
 import { buildLabResult } from "../../../dev/testing/fixtures";
 import { buildReport } from "../../../dev/testing/reportFixtures";
 
-const renderWith = (fixtures) =>
+const renderWithFixtures = (fixtures) =>
   renderLinkedApp({ fixtures: { documents: [buildLabResult()], ...fixtures } });
 
 const openReport = async () => {
@@ -16,7 +16,7 @@ const openLabResult = () => openDocument("Lab results", /Complete blood count/);
 
 describe("My reports", () => {
   it("explains how to report when there are none", async () => {
-    await renderWith();
+    await renderWithFixtures();
 
     await pressButton(/Public control/);
 
@@ -24,7 +24,7 @@ describe("My reports", () => {
   });
 
   it("does not claim that there are none before they are downloaded", async () => {
-    await renderWith({ mode: "offline", modeRoute: "GET /reports" });
+    await renderWithFixtures({ mode: "offline", modeRoute: "GET /reports" });
 
     await pressButton(/Public control/);
 
@@ -39,7 +39,7 @@ describe("a report's history", () => {
     ["resolvedConfirmed", "Your report was confirmed"],
     ["resolvedRejected", "Your report was not confirmed"],
   ])("explains the status %s", async (status, headline) => {
-    await renderWith({ reports: [buildReport({ status })] });
+    await renderWithFixtures({ reports: [buildReport({ status })] });
 
     await openReport();
 
@@ -47,7 +47,7 @@ describe("a report's history", () => {
   });
 
   it("replaces the awaited decision with the one that arrives", async () => {
-    const phone = await renderWith({ reports: [buildReport()] });
+    const phone = await renderWithFixtures({ reports: [buildReport()] });
     await openReport();
     expect(screen.getByText("Not yet made")).toBeVisible();
 
@@ -59,7 +59,7 @@ describe("a report's history", () => {
   });
 
   it("stays readable after the document is deleted", async () => {
-    await renderWith({ documents: [], reports: [buildReport()] });
+    await renderWithFixtures({ documents: [], reports: [buildReport()] });
 
     await openReport();
 
@@ -70,7 +70,7 @@ describe("a report's history", () => {
 
 describe("a reported document", () => {
   it("says that someone else's report is open", async () => {
-    await renderWith({ documentIdsWithOpenReport: ["doc-88412"] });
+    await renderWithFixtures({ documentIdsWithOpenReport: ["doc-88412"] });
 
     await openLabResult();
 
@@ -79,7 +79,7 @@ describe("a reported document", () => {
   });
 
   it("can be reported again after a decision", async () => {
-    await renderWith({ reports: [buildReport({ status: "resolvedRejected" })] });
+    await renderWithFixtures({ reports: [buildReport({ status: "resolvedRejected" })] });
 
     await openLabResult();
 
@@ -87,7 +87,7 @@ describe("a reported document", () => {
   });
 
   it("is marked in its list once a report is confirmed", async () => {
-    await renderWith({ documentIdsWithConfirmedReport: ["doc-88412"] });
+    await renderWithFixtures({ documentIdsWithConfirmedReport: ["doc-88412"] });
 
     await pressButton(/^Lab results, /);
 
@@ -95,7 +95,7 @@ describe("a reported document", () => {
   });
 
   it("leads to the report's history", async () => {
-    await renderWith({ reports: [buildReport()] });
+    await renderWithFixtures({ reports: [buildReport()] });
     await openLabResult();
 
     await pressButton(/See its history/);

@@ -8,9 +8,9 @@ import {
   renderLinkedApp,
   restartApp,
   setOnline,
-  settleApp,
   syncApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { CHILD, PARENT, buildLabResult } from "../../../dev/testing/fixtures";
 import { CONTACTS } from "../../../dev/testing/reportFixtures";
@@ -19,7 +19,7 @@ const REPORT_BUTTON = "Report as not performed";
 const COMMENT_LABEL = "Comment (optional)";
 const COMMENT = "I was abroad that week.";
 
-const renderWith = (fixtures) =>
+const renderWithFixtures = (fixtures) =>
   renderLinkedApp({ fixtures: { documents: [buildLabResult()], contacts: CONTACTS, ...fixtures } });
 
 const openLabResult = () => openDocument("Lab results", /Complete blood count/);
@@ -33,14 +33,14 @@ const submitReport = async (phone) => {
   await typeText(COMMENT_LABEL, COMMENT);
   await pressButton("Submit");
   await screen.findByRole("heading", { name: "My reports" });
-  await settleApp(phone);
+  await waitUntilAppIdle(phone);
 };
 
 const getSentReports = async (phone) => (await phone.scenario.getState()).reports;
 
 describe("acceptance", () => {
   it("6: the first report asks for contact details, then opens with them", async () => {
-    await renderWith({ contacts: null });
+    await renderWithFixtures({ contacts: null });
     await openForm();
     expect(screen.getByRole("heading", { name: "Contact details" })).toBeVisible();
 
@@ -54,7 +54,7 @@ describe("acceptance", () => {
   });
 
   it("7: a report is listed as submitted, and its document's button is disabled", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
 
     await submitReport(phone);
@@ -67,7 +67,7 @@ describe("acceptance", () => {
 
   it("8: a child's report carries the parent's contacts and says so", async () => {
     const documents = [buildLabResult({ profileId: CHILD.id })];
-    const phone = await renderWith({ profiles: [PARENT, CHILD], documents });
+    const phone = await renderWithFixtures({ profiles: [PARENT, CHILD], documents });
     await pressControl("radio", /Nikola/);
     await openForm();
     expect(screen.getByText(/your own contact details are used/)).toBeVisible();
@@ -85,7 +85,7 @@ describe("acceptance", () => {
   });
 
   it("9: a report made offline is queued, and is submitted on reconnection", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await setOnline(phone, false);
     await openForm();
     await submitReport(phone);
@@ -97,7 +97,7 @@ describe("acceptance", () => {
   });
 
   it("9: a queued report survives a restart, and is submitted on reconnection", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await setOnline(phone, false);
     await openForm();
     await submitReport(phone);
@@ -115,7 +115,7 @@ describe("acceptance", () => {
 
 describe("draft", () => {
   it("keeps an unfinished comment across a restart", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
     await typeText(COMMENT_LABEL, COMMENT);
 
@@ -128,7 +128,7 @@ describe("draft", () => {
   });
 
   it("is not created by opening and closing the form", async () => {
-    await renderWith();
+    await renderWithFixtures();
     await openForm();
 
     await pressButton("Back");
@@ -137,7 +137,7 @@ describe("draft", () => {
   });
 
   it("can be deleted", async () => {
-    await renderWith();
+    await renderWithFixtures();
     await openForm();
     await typeText(COMMENT_LABEL, COMMENT);
 
@@ -149,7 +149,7 @@ describe("draft", () => {
 
   it("is what a rejected report becomes, with the reason and the comment", async () => {
     const rejection = { route: "POST /reports", status: 409, code: "report_already_open" };
-    const phone = await renderWith({ rejection });
+    const phone = await renderWithFixtures({ rejection });
     await openForm();
     await submitReport(phone);
 
@@ -162,31 +162,40 @@ describe("draft", () => {
 });
 
 describe("form", () => {
+  it("requests the notification permission after a submission", async () => {
+    const phone = await renderWithFixtures();
+    await openForm();
+
+    await submitReport(phone);
+
+    expect(phone.services.push.state.permissionRequestCount).toBe(1);
+  });
+
   it("accepts 1,000 characters counted as code points", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
 
     await typeText(COMMENT_LABEL, "😷".repeat(1000));
     await pressButton("Submit");
 
     expect(await screen.findByText("Submitted")).toBeVisible();
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
   });
 
   it("sends a pasted comment without the characters that the gateway cannot store", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
     await typeText(COMMENT_LABEL, `${COMMENT}\0\ud83d`);
 
     await pressButton("Submit");
     await screen.findByRole("heading", { name: "My reports" });
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
 
     expect(await getSentReports(phone)).toMatchObject([{ comment: COMMENT }]);
   });
 
   it("keeps a longer comment and names the limit", async () => {
-    await renderWith();
+    await renderWithFixtures();
     await openForm();
 
     await typeText(COMMENT_LABEL, "a".repeat(1001));
@@ -197,10 +206,10 @@ describe("form", () => {
   });
 
   it("says that the disk is full, keeps the comment and sends nothing", async () => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
     await typeText(COMMENT_LABEL, COMMENT);
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
     jest.spyOn(phone.disk.asyncStorage, "multiSet").mockRejectedValue(new Error("Disk full"));
 
     await pressButton("Submit");
@@ -216,7 +225,7 @@ describe("form", () => {
     ["someone else reports it", { documentIdsWithOpenReport: ["doc-88412"] }, /already been/],
     ["the contacts are removed", { contacts: null }, /phone number and e-mail address are saved/],
   ])("gives the reason that it cannot be sent when %s", async (_, changes, reason) => {
-    const phone = await renderWith();
+    const phone = await renderWithFixtures();
     await openForm();
 
     await syncApp(phone, changes);

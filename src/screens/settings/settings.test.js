@@ -7,9 +7,9 @@ import {
   renderLinkedApp,
   restartApp,
   setOnline,
-  settleApp,
   syncApp,
   typeText,
+  waitUntilAppIdle,
 } from "../../../dev/testing/app";
 import { CHILD, PAIRING_PAYLOAD, PARENT, buildLabResult } from "../../../dev/testing/fixtures";
 
@@ -82,6 +82,14 @@ describe("Settings", () => {
     expect(await screen.findByRole("switch", { checked: true })).toBeVisible();
   });
 
+  it("says in About that the library has had no clinical review", async () => {
+    await openSettings();
+
+    await pressButton("About");
+
+    expect(screen.getByText(/model-written.*no clinical review/)).toBeVisible();
+  });
+
   it("lists the linked children", async () => {
     await openSettings({ fixtures: { profiles: [PARENT, CHILD] } });
 
@@ -126,7 +134,7 @@ describe("unlinking", () => {
 
     await pressButton("Unlink this device");
     await pressButton("Unlink");
-    await settleApp(phone);
+    await waitUntilAppIdle(phone);
     await restartApp(phone);
 
     expect(await findWelcome()).toBeVisible();

@@ -8,11 +8,8 @@ import {
   syncApp,
 } from "../../../dev/testing/app";
 import { CHILD, PARENT, buildLabResult } from "../../../dev/testing/fixtures";
-import {
-  buildOwnEntry,
-  buildProfile,
-  buildWarfarinOrder,
-} from "../../../dev/testing/recordFixtures";
+import { buildProfile, buildWarfarinOrder } from "../../../dev/testing/recordFixtures";
+import { buildEntry } from "../../../dev/testing/userRecordFixtures";
 import { getLocale } from "../../i18n/locale";
 import { selectLastSyncedAt } from "../../store/sync/lastSyncSlice";
 
@@ -20,15 +17,15 @@ const RECORD = {
   profiles: [buildProfile({ allergies: [{ name: "Penicillin", status: "active" }] })],
   documents: [buildLabResult(), buildWarfarinOrder()],
   entries: [
-    buildOwnEntry(),
-    buildOwnEntry({
+    buildEntry({ label: "Walnuts", value: "Itchy throat", recordedAt: "2025-02-01" }),
+    buildEntry({
       id: "entry-2",
       kind: "bloodGroup",
       label: "",
       value: "A+",
       recordedAt: "2025-02-02",
     }),
-    buildOwnEntry({
+    buildEntry({
       id: "entry-3",
       kind: "emergencyContact",
       label: "Ivan",
@@ -155,7 +152,7 @@ describe("sharing", () => {
     const facts = [{ name: text, detail: text, code: text, status: text }];
     const phone = await openSharing({
       profiles: [buildProfile({ allergies: facts, conditions: facts, medications: facts })],
-      entries: [buildOwnEntry({ label: text, value: text })],
+      entries: [buildEntry({ label: text, value: text })],
     });
 
     await pressButton("Create and share");

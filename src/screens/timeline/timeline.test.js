@@ -9,7 +9,7 @@ import {
   buildPrescription,
   buildVaccination,
 } from "../../../dev/testing/fixtures";
-import { buildOwnNote } from "../../../dev/testing/recordFixtures";
+import { buildNote } from "../../../dev/testing/userRecordFixtures";
 
 const SEARCH_LABEL = "Search the whole record";
 const DOCUMENTS = [buildLabResult(), buildPrescription(), buildVaccination()];
@@ -58,18 +58,26 @@ it("opens a document that the search found", async () => {
 });
 
 it("finds a note that belongs to no document", async () => {
-  await openTimeline({ notes: [buildOwnNote()] });
+  await openTimeline({ notes: [buildNote()] });
 
-  await typeText(SEARCH_LABEL, "green tea");
+  await typeText(SEARCH_LABEL, "after food");
 
-  expect(await screen.findByText("Ask about green tea")).toBeOnTheScreen();
+  expect(await screen.findByText("Take after food")).toBeOnTheScreen();
   expect(screen.queryByText("No matching documents")).toBeNull();
 });
 
-it("does not search the notes of another profile", async () => {
-  await openTimeline({ profiles: [PARENT, CHILD], notes: [buildOwnNote({ profileId: CHILD.id })] });
+it("lists no note for a blank query", async () => {
+  await openTimeline({ notes: [buildNote()] });
 
-  await typeText(SEARCH_LABEL, "green tea");
+  await typeText(SEARCH_LABEL, " ");
+
+  expect(screen.queryByText("Take after food")).toBeNull();
+});
+
+it("does not search the notes of another profile", async () => {
+  await openTimeline({ profiles: [PARENT, CHILD], notes: [buildNote({ profileId: CHILD.id })] });
+
+  await typeText(SEARCH_LABEL, "after food");
 
   expect(await screen.findByText("No matching documents")).toBeOnTheScreen();
 });

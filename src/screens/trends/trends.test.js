@@ -7,11 +7,8 @@ import {
   renderLinkedApp,
   syncApp,
 } from "../../../dev/testing/app";
-import {
-  buildHemoglobinResult,
-  buildOwnEntry,
-  getRelativeDate,
-} from "../../../dev/testing/recordFixtures";
+import { buildHemoglobinResult, getRelativeDate } from "../../../dev/testing/recordFixtures";
+import { buildEntry } from "../../../dev/testing/userRecordFixtures";
 
 const OLDER_RESULT = buildHemoglobinResult("2024-03-20", { value: 131 }, { title: "Annual check" });
 const OPENED_RESULT = buildHemoglobinResult("2025-03-04", {}, { title: "Follow-up" });
@@ -97,9 +94,9 @@ it("says so when the only result is cancelled while its trend is open", async ()
 it("charts the user's own measurements of one unit", async () => {
   const reading = { kind: "measurement", label: "bloodPressure", unit: "mmHg" };
   const entries = [
-    buildOwnEntry({ ...reading, value: "135/88" }),
-    buildOwnEntry({ ...reading, id: "entry-2", value: "118/76", recordedAt: "2025-03-01" }),
-    buildOwnEntry({ ...reading, id: "entry-3", value: "16/10", unit: "kPa" }),
+    buildEntry({ ...reading, value: "135/88", recordedAt: "2025-02-01" }),
+    buildEntry({ ...reading, id: "entry-2", value: "118/76", recordedAt: "2025-03-01" }),
+    buildEntry({ ...reading, id: "entry-3", value: "16/10", unit: "kPa" }),
   ];
   await renderLinkedApp({ fixtures: { entries } });
   await pressButton(/^Personal record/);

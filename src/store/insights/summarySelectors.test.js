@@ -24,7 +24,7 @@ const loadRows = async (sectionName, { facts, ...fixtures }) => {
 
 describe("medicines", () => {
   const PROTOCOL = { type: "protocol", status: "approved", ageInDays: 500 };
-  const listOfficially = (status) => ({
+  const buildOfficialFacts = (status) => ({
     medications: [{ name: "WARFARIN 5mg", detail: "At night", status }],
   });
   const loadMedicines = (orders, facts) =>
@@ -73,13 +73,13 @@ describe("medicines", () => {
     ["planned", "notCurrent", [{ label: "Planned" }]],
     ["Временно спряно", "notCurrent", [{ label: "Временно спряно" }]],
   ])("lists an official medicine of status %s as %s", async (status, group, badges) => {
-    expect(await loadMedicines([], listOfficially(status))).toMatchObject([{ group, badges }]);
+    expect(await loadMedicines([], buildOfficialFacts(status))).toMatchObject([{ group, badges }]);
   });
 
   it("lists a medicine once, with its latest dose and date", async () => {
     const orders = [PROTOCOL, { ageInDays: 90 }, { ageInDays: 5, item: { dose: "2 a day" } }];
 
-    const rows = await loadMedicines(orders, listOfficially("active"));
+    const rows = await loadMedicines(orders, buildOfficialFacts("active"));
 
     const date = getLocale("en").formatDate(getRelativeDate(-5));
     expect(rows).toMatchObject([
@@ -123,9 +123,9 @@ describe("medicines", () => {
     [
       "a stopped prescription and an active official entry",
       [{ status: "stopped" }],
-      listOfficially("active"),
+      buildOfficialFacts("active"),
     ],
-    ["an active prescription and a stopped official entry", [{}], listOfficially("stopped")],
+    ["an active prescription and a stopped official entry", [{}], buildOfficialFacts("stopped")],
     [
       "an old stop after an active prescription",
       [{ ageInDays: 900 }, { status: "stopped", ageInDays: 800 }],

@@ -1,22 +1,21 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { hasVoidStatus } from "../../utils/documentStatus";
 import { selectDocuments, selectDocumentsOfType } from "../documents/documentSelectors";
 import { selectConfirmedDocumentIds } from "../reports/confirmedReports";
 
-const VOID_STATUSES = new Set(["cancelled", "notDone", "rejected"]);
-
-const filterValid = (documents, confirmedIds) =>
-  documents.filter(({ id, status }) => !VOID_STATUSES.has(status) && !confirmedIds.has(id));
+const filterValidDocuments = (documents, confirmedIds) =>
+  documents.filter((document) => !hasVoidStatus(document) && !confirmedIds.has(document.id));
 
 /** Returns the documents, newest first, without those of a void status or a confirmed report. */
 export const selectValidDocuments = createSelector(
   selectDocuments,
   selectConfirmedDocumentIds,
-  filterValid,
+  filterValidDocuments,
 );
 
 export const selectValidDocumentsOfType = createSelector(
   selectDocumentsOfType,
   selectConfirmedDocumentIds,
-  filterValid,
+  filterValidDocuments,
 );

@@ -131,16 +131,27 @@ describe("erasing", () => {
 });
 
 describe("linking again", () => {
-  it("as the same citizen keeps pending changes and the installation id", async () => {
-    const phone = await createUsedPhone();
-    const { installationId } = selectLink(phone.store.getState());
+  const relinkPhone = async (phone) => {
     await syncPhone(phone, { mode: "invalidCredential" });
     await phone.scenario.update({ mode: "online" });
-
     await phone.store.dispatch(linkDevice(PAIRING_PAYLOAD));
     await waitUntilIdle(phone);
+  };
+
+  it("as the same citizen keeps pending changes", async () => {
+    const phone = await createUsedPhone();
+
+    await relinkPhone(phone);
 
     expect((await phone.scenario.getState()).notes).toMatchObject([{ text: "Private note" }]);
+  });
+
+  it("as the same citizen keeps the installation id", async () => {
+    const phone = await createUsedPhone();
+    const { installationId } = selectLink(phone.store.getState());
+
+    await relinkPhone(phone);
+
     expect(selectLink(phone.store.getState()).installationId).toBe(installationId);
   });
 

@@ -20,7 +20,7 @@ const watchValue = (store, selectValue, applyValue) => {
   });
 };
 
-/** Defines the background sync, and keeps its schedule and the icon's badge in step with `store`. */
+/** Defines the background sync, and updates its schedule and the icon's badge from `store`. */
 export const startNotifications = ({ store, services: { push } }) => {
   push.defineBackgroundTask(async () => {
     await store.dispatch(launchApp());

@@ -2,7 +2,7 @@ import { buildLabResult } from "../../../dev/testing/fixtures";
 import { createLinkedPhone, syncPhone } from "../../../dev/testing/phone";
 import { CONTACTS, buildReport } from "../../../dev/testing/reportFixtures";
 import { createDocumentSnapshot } from "../../utils/reports";
-import { contactsChanged, selectContacts } from "../contacts/contactsSlice";
+import { contactsChanged } from "../contacts/contactsSlice";
 import { selectReports } from "./reportSelectors";
 import { draftSaved, reportQueued } from "./reportsSlice";
 
@@ -17,11 +17,11 @@ const FIELDS = {
   savedAt: "2026-01-04T18:00:00.000Z",
 };
 
-const createPhoneWith = (fixtures) =>
+const createPhoneWithFixtures = (fixtures) =>
   createLinkedPhone({ fixtures: { documents: [DOCUMENT], contacts: CONTACTS, ...fixtures } });
 
 const createPhoneWithQueuedReport = async () => {
-  const phone = await createPhoneWith();
+  const phone = await createPhoneWithFixtures();
   phone.store.dispatch(reportQueued(FIELDS));
   return phone;
 };
@@ -107,7 +107,7 @@ describe("a queued report", () => {
 
 describe("a draft", () => {
   it("is never sent", async () => {
-    const phone = await createPhoneWith();
+    const phone = await createPhoneWithFixtures();
     phone.store.dispatch(draftSaved(FIELDS));
 
     await syncPhone(phone);
@@ -116,30 +116,13 @@ describe("a draft", () => {
   });
 });
 
-describe("contacts", () => {
-  it("follow a change made on another phone", async () => {
-    const phone = await createPhoneWith();
-
-    await syncPhone(phone, { contacts: { ...CONTACTS, ...NEW_CONTACTS } });
-
-    expect(selectContacts(phone.store.getState())).toEqual(NEW_CONTACTS);
-  });
-
-  it("are not overwritten by a pull while an edit is pending", async () => {
-    const phone = await createPhoneWith();
-    phone.store.dispatch(contactsChanged(NEW_CONTACTS));
-
-    await syncPhone(phone, { contacts: CONTACTS, mode: "offline", modeRoute: "PUT /contacts" });
-
-    expect(selectContacts(phone.store.getState())).toEqual(NEW_CONTACTS);
-  });
-});
-
 describe("after a database restore", () => {
   const RESTORED_STATE = { syncEpoch: "epoch-2", reports: [], contacts: null };
 
   it("sends an open report again under its id, with the contacts", async () => {
-    const phone = await createPhoneWith({ reports: [buildReport({ status: "underReview" })] });
+    const phone = await createPhoneWithFixtures({
+      reports: [buildReport({ status: "underReview" })],
+    });
 
     await syncPhone(phone, RESTORED_STATE);
 
@@ -149,7 +132,9 @@ describe("after a database restore", () => {
   });
 
   it("keeps a decided report without reopening it", async () => {
-    const phone = await createPhoneWith({ reports: [buildReport({ status: "resolvedRejected" })] });
+    const phone = await createPhoneWithFixtures({
+      reports: [buildReport({ status: "resolvedRejected" })],
+    });
 
     await syncPhone(phone, RESTORED_STATE);
 

@@ -3,7 +3,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { stateErased } from "../actions";
 import { deviceLinked } from "../link/linkSlice";
 
-/** State that says nothing about the citizen, and so outlasts an unlink. */
+/** State that says nothing about the citizen, and so persists across an unlink. */
 const settingsSlice = createSlice({
   name: "settings",
   initialState: { language: null, wasRevoked: false },

@@ -1,5 +1,5 @@
 import { getErrorCode } from "../../services/gatewayClient";
-import { fetchRevisions } from "../../services/linkService";
+import { fetchRevisions } from "../../services/revisionService";
 import { SECRETS } from "../../services/storage/encryptedStorage";
 import { syncEpochChanged } from "../actions";
 import { pullContacts, pushContacts } from "../contacts/contactSync";

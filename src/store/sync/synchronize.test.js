@@ -11,7 +11,7 @@ const buildDocuments = (ids, profileId = PARENT.id) =>
 const getDocumentIds = ({ store }, profileId = PARENT.id) =>
   selectDocuments(store.getState(), profileId).map(({ id }) => id);
 
-/** Returns the paths of the requests that `action` causes. */
+/** Returns the requests that `action` causes. */
 const recordRequests = async ({ scenario }, action) => {
   const previousCount = (await scenario.getRequests()).length;
   await action();
@@ -20,16 +20,25 @@ const recordRequests = async ({ scenario }, action) => {
 
 const getPaths = (requests) => requests.map(({ path }) => path);
 
-it("makes one request and writes no file on an idle refresh", async () => {
-  const phone = await createLinkedPhone({
-    fixtures: { profiles: [PARENT, CHILD], documents: buildDocuments("ab") },
+describe("an idle refresh", () => {
+  const fixtures = { profiles: [PARENT, CHILD], documents: buildDocuments("ab") };
+
+  it("makes one request", async () => {
+    const phone = await createLinkedPhone({ fixtures });
+
+    const requests = await recordRequests(phone, () => syncPhone(phone));
+
+    expect(getPaths(requests)).toEqual(["/revisions"]);
   });
-  const write = jest.spyOn(phone.services.files, "write");
 
-  const requests = await recordRequests(phone, () => syncPhone(phone));
+  it("writes no file", async () => {
+    const phone = await createLinkedPhone({ fixtures });
+    const write = jest.spyOn(phone.services.files, "write");
 
-  expect(getPaths(requests)).toEqual(["/revisions"]);
-  expect(write).not.toHaveBeenCalled();
+    await syncPhone(phone);
+
+    expect(write).not.toHaveBeenCalled();
+  });
 });
 
 it("merges calls made during a sync into one further sync", async () => {
@@ -90,18 +99,30 @@ it("removes the documents and file of a child who is no longer listed", async ()
   expect(await phone.disk.files.list()).toHaveLength(1);
 });
 
-it("repeats a failed write of the documents", async () => {
-  const phone = await createLinkedPhone();
-  jest.spyOn(phone.services.files, "write").mockRejectedValueOnce(new Error("The disk is full"));
-  await syncPhone(phone, { documents: buildDocuments("a") });
-  expect(selectSyncErrorCode(phone.store.getState())).toBe("storage");
+describe("a failed write of the documents", () => {
+  const syncWithFullDisk = async () => {
+    const phone = await createLinkedPhone();
+    jest.spyOn(phone.services.files, "write").mockRejectedValueOnce(new Error("The disk is full"));
+    await syncPhone(phone, { documents: buildDocuments("a") });
+    return phone;
+  };
 
-  await syncPhone(phone);
+  it("is reported as a storage error", async () => {
+    const { store } = await syncWithFullDisk();
 
-  expect(getDocumentIds(await restartPhone(phone))).toEqual(["a"]);
+    expect(selectSyncErrorCode(store.getState())).toBe("storage");
+  });
+
+  it("is repeated by the next sync", async () => {
+    const phone = await syncWithFullDisk();
+
+    await syncPhone(phone);
+
+    expect(getDocumentIds(await restartPhone(phone))).toEqual(["a"]);
+  });
 });
 
-it("stores the credential that a key rotation hands out", async () => {
+it("stores the credential that a key rotation issues", async () => {
   const phone = await createLinkedPhone();
   const { gateway } = phone.services;
   const revisions = await gateway.request({ url: "/revisions" });

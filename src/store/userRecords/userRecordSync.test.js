@@ -1,18 +1,14 @@
 import { PARENT } from "../../../dev/testing/fixtures";
+import { addNote, editNote } from "../../../dev/testing/notes";
 import { createLinkedPhone, restartPhone, syncPhone } from "../../../dev/testing/phone";
 import { buildEntry, buildNote } from "../../../dev/testing/userRecordFixtures";
 import { selectEntries, selectNotes, selectRecordStatus } from "./userRecordSelectors";
 import { selectPendingUserRecordCount, selectUnsyncedUserRecordCount } from "./userRecordsSlice";
-import { deleteUserRecord, saveUserRecord } from "./userRecordThunks";
+import { deleteUserRecord } from "./userRecordThunks";
 
 const getNotes = ({ store }) => selectNotes(store.getState(), PARENT.id);
 const getTexts = (notes) => notes.map(({ text }) => text);
 const getGatewayTexts = async ({ scenario }) => getTexts((await scenario.getState()).notes);
-
-const saveNote = ({ store }, text, original) =>
-  store.dispatch(
-    saveUserRecord({ recordKind: "note", original, fields: { profileId: PARENT.id, text } }),
-  );
 
 const buildNotes = (count, overrides) =>
   Array.from({ length: count }, (_, index) => buildNote({ id: `note-${index}`, ...overrides }));
@@ -45,7 +41,7 @@ it("makes no request when nothing has changed", async () => {
 
 it("keeps a change pending when the response is lost", async () => {
   const phone = await createLinkedPhone();
-  await saveNote(phone, "Headache");
+  await addNote(phone, "Headache");
 
   await syncPhone(phone, { mode: "responseLost" });
 
@@ -56,7 +52,7 @@ it("sends no change that failed to reach the disk", async () => {
   const phone = await createLinkedPhone();
   jest.spyOn(phone.disk.asyncStorage, "multiSet").mockRejectedValue(new Error("Disk full"));
 
-  await Promise.allSettled([saveNote(phone, "Headache"), syncPhone(phone)]);
+  await Promise.allSettled([addNote(phone, "Headache"), syncPhone(phone)]);
 
   expect(await getGatewayTexts(phone)).toEqual([]);
 });
@@ -64,8 +60,8 @@ it("sends no change that failed to reach the disk", async () => {
 describe("a rejected change", () => {
   const createPhoneWithRejection = async () => {
     const phone = await createLinkedPhone();
-    await saveNote(phone, "x".repeat(5001));
-    await saveNote(phone, "Valid");
+    await addNote(phone, "x".repeat(5001));
+    await addNote(phone, "Valid");
     await syncPhone(phone);
     return { phone, rejected: getNotes(phone).find(({ errorCode }) => errorCode) };
   };
@@ -76,22 +72,29 @@ describe("a rejected change", () => {
     expect(await getGatewayTexts(phone)).toEqual(["Valid"]);
   });
 
-  it("stays on the phone with its reason, and is not retried", async () => {
+  it("stays on the phone with its reason", async () => {
     const { phone, rejected } = await createPhoneWithRejection();
 
-    const state = phone.store.getState();
-    expect([selectRecordStatus(state, rejected), rejected.errorCode]).toEqual([
-      "rejected",
-      "too_long",
-    ]);
-    expect(selectPendingUserRecordCount(state)).toBe(0);
-    expect(selectUnsyncedUserRecordCount(state)).toBe(1);
+    expect(selectRecordStatus(phone.store.getState(), rejected)).toBe("rejected");
+    expect(rejected.errorCode).toBe("too_long");
+  });
+
+  it("is not retried", async () => {
+    const { phone } = await createPhoneWithRejection();
+
+    expect(selectPendingUserRecordCount(phone.store.getState())).toBe(0);
+  });
+
+  it("counts as a change that an unlink would lose", async () => {
+    const { phone } = await createPhoneWithRejection();
+
+    expect(selectUnsyncedUserRecordCount(phone.store.getState())).toBe(1);
   });
 
   it("syncs once it is corrected", async () => {
     const { phone, rejected } = await createPhoneWithRejection();
 
-    await saveNote(phone, "Shorter", rejected);
+    await editNote(phone, rejected, "Shorter");
     await syncPhone(phone);
 
     expect(await getGatewayTexts(phone)).toEqual(["Valid", "Shorter"]);
@@ -109,7 +112,7 @@ describe("after a database restore", () => {
 
   it("keeps its notes when a push is the first request to see the restore", async () => {
     const phone = await createLinkedPhone({ fixtures: { notes: [buildNote({ text: "Newer" })] } });
-    await saveNote(phone, "Pending");
+    await addNote(phone, "Pending");
 
     await syncPhone(phone, { syncEpoch: "epoch-2", notes: [buildNote({ text: "Restored" })] });
 

@@ -54,7 +54,7 @@ export const saveUserRecord =
     return dispatch(writeRecord(id, recordKind, buildAttributes(recordKind, record)));
   };
 
-/** Resolves to false if another phone has edited `original` since, in which case the edit wins. */
+/** Resolves to false if another phone has edited `original` since, in which case the edit is kept. */
 export const deleteUserRecord = (original) => async (dispatch, getState) => {
   const unchanged = findUnchangedRecord(getState(), original);
   if (unchanged) {

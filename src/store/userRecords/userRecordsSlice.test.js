@@ -38,7 +38,7 @@ it("moves an edit made during a conflicting request to the copy", () => {
   expect(selectUserRecord(state, "copy")).toMatchObject({ text: "Edited again", isPending: true });
 });
 
-it("marks a note whose deletion lost to an edit", () => {
+it("marks a note whose deletion conflicted with an edit", () => {
   const state = reduceActions(
     changeNote(null),
     receivePage({ results: [CONFLICT], notes: [buildNote()] }),

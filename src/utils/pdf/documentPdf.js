@@ -2,6 +2,7 @@ import { getDocumentType } from "../../constant/documentTypes";
 import { MARKER_STYLES } from "../analytes";
 import { describeAnalyte } from "../analyteText";
 import { getIssueDate, isPastDate } from "../dates";
+import { hasVoidStatus } from "../documentStatus";
 import {
   describeFields,
   describeStatus,
@@ -97,7 +98,7 @@ export const buildDocumentPdf = ({ document, isReportConfirmed }, context) => {
   const { t } = locale;
   const { title, type, status, payload, attachments } = document;
   const { paragraphs, details } = describeFields(document, locale);
-  const isVoid = isReportConfirmed || ["cancelled", "notDone"].includes(status);
+  const isVoid = isReportConfirmed || hasVoidStatus(document);
   const diagnoses = getDiagnoses(document).map(({ code, name }) => joinParts(code, name));
   const renderLines = (heading, lines) =>
     lines.length > 0 && renderSection(heading, markup`<p>${lines.join("\n")}</p>`);

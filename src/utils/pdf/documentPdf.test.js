@@ -77,6 +77,7 @@ it.each([
   ["completed", true],
   ["cancelled", false],
   ["notDone", false],
+  ["rejected", false],
 ])("for a vaccination of status %s, printing the certificate is %s", (status, expected) => {
   expect(buildPdf(buildVaccination({ status })).html.includes("<svg")).toBe(expected);
 });

@@ -22,7 +22,7 @@ const renderSummarySection = ({ title, note, emptyText, groups }) =>
     note && markup`<p class="small note">${note}</p>`,
   ]);
 
-/** `sections` come from `describeSummary`. An omitted section is named, lest it be read as empty. */
+/** `sections` come from `describeSummary`. Omitted ones are named, so that none reads as empty. */
 export const buildSummaryPdf = ({ sections, omittedNames, isDownloaded }, context) => {
   const { t } = context.locale;
   const isOmitted = ({ name }) => omittedNames.includes(name);

@@ -10,7 +10,9 @@ export const getStatusKey = ({ status }) => (status ?? "").toLowerCase().replace
 export const omitRetracted = (facts) =>
   facts.filter((fact) => !RETRACTED_STATUSES.includes(getStatusKey(fact)));
 
-/** A fact of unknown status has not ended: an allergy must not be played down by mistake. */
+export const isCurrentFact = (fact) => ["active", ""].includes(getStatusKey(fact));
+
+/** A fact of unknown status has not ended: an allergy must not be shown as inactive by mistake. */
 export const hasEnded = (fact) => ENDED_STATUSES.includes(getStatusKey(fact));
 
 const getCodeKey = (code) => `code ${code.toUpperCase().replace(/[.\s]/g, "")}`;
@@ -29,11 +31,11 @@ export const listConditions = (officialFacts, documents) => {
   const findCondition = ({ code, name }) => {
     const codeMatch = code && conditionsByKey.get(getCodeKey(code));
     if (codeMatch) return codeMatch;
-    const namesake = name && conditionsByKey.get(getNameKey(name));
-    return namesake && !(code && namesake.code) ? namesake : null;
+    const nameMatch = name && conditionsByKey.get(getNameKey(name));
+    return nameMatch && !(code && nameMatch.code) ? nameMatch : null;
   };
 
-  // Retracted facts take part, so that an older document does not bring a refuted condition back.
+  // Retracted facts take part, so that an older document does not list a refuted condition again.
   const facts = officialFacts.map((fact) => addCondition({ ...fact }));
   const diagnoses = [];
   // A vaccination's code is the reason for the visit, not a condition.

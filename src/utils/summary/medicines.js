@@ -1,13 +1,12 @@
-import { USABLE_STATUSES } from "../comingUp";
 import { addToCalendarDate } from "../dates";
 import { filterByDateRange } from "../documentSearch";
+import { hasUsableStatus } from "../documentStatus";
 import { groupBy } from "../groupBy";
 import { getNameKey } from "../nameKey";
-import { getStatusKey, omitRetracted } from "./clinicalFacts";
+import { isCurrentFact, omitRetracted } from "./clinicalFacts";
 
 const RECENT_MONTH_COUNT = 12;
 
-const isCurrentFact = (fact) => ["active", ""].includes(getStatusKey(fact));
 const isStopped = ({ status }) => status === "stopped";
 const hasExpired = ({ payload }, today) =>
   Boolean(payload.validUntil) && payload.validUntil < today;
@@ -20,7 +19,7 @@ const isValidProtocol = (document, today) =>
 const isInForce = (document, today) =>
   document.type === "protocol"
     ? isValidProtocol(document, today)
-    : USABLE_STATUSES.includes(document.status) && !hasExpired(document, today);
+    : hasUsableStatus(document) && !hasExpired(document, today);
 
 /** Newest first; of two issued at once, the stopped one is the one that was replaced. */
 const compareMentions = ({ document: first }, { document: second }) =>
@@ -61,7 +60,7 @@ const buildMedicine = (allFacts, mentions, today) => {
     sources: [...sourceDocuments].filter(Boolean).map((document) => ({
       document,
       items: getItems(document),
-      isOutdated: USABLE_STATUSES.includes(document.status) && hasExpired(document, today),
+      isOutdated: hasUsableStatus(document) && hasExpired(document, today),
     })),
   };
 };
@@ -74,7 +73,7 @@ const buildMedicine = (allFacts, mentions, today) => {
 export const listMedicines = ({ officialFacts, prescriptions, protocols }, today) => {
   const from = addToCalendarDate(today, -RECENT_MONTH_COUNT, "months");
   const includedDocuments = new Set([
-    ...prescriptions.filter(({ status }) => USABLE_STATUSES.includes(status)),
+    ...prescriptions.filter(hasUsableStatus),
     ...filterByDateRange(prescriptions, { from, to: null }),
     ...protocols.filter((protocol) => isValidProtocol(protocol, today)),
   ]);

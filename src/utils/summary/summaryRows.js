@@ -5,7 +5,7 @@ import { describeStatus } from "../documentText";
 import { describeEntry } from "../entryText";
 import { joinParts } from "../text";
 import { getResultBadges } from "../trendPoints";
-import { getStatusKey } from "./clinicalFacts";
+import { getStatusKey, isCurrentFact } from "./clinicalFacts";
 
 // A row is `{ title, detail, badges, sources, documentId }`. `badges` are StatusBadge props, and
 // `sources` are lines that say where the row comes from.
@@ -27,8 +27,8 @@ const joinDistinct = (texts, separator = "; ") =>
 const joinDoses = (doses) => joinDistinct(doses, "\n");
 
 const getFactStatusText = (fact, t) => {
+  if (isCurrentFact(fact)) return "";
   const key = getStatusKey(fact);
-  if (["active", ""].includes(key)) return "";
   return TRANSLATED_STATUSES.includes(key) ? t(`summary.statuses.${key}`) : fact.status;
 };
 
@@ -37,7 +37,7 @@ const getFactBadges = (facts, t) => {
   return label ? [{ label, tone: "neutral" }] : [];
 };
 
-const nameDocument = (document, { t, formatIssueDate }) =>
+const formatDocumentLabel = (document, { t, formatIssueDate }) =>
   `${t(`documents.types.${getDocumentType(document.type).name}.singular`)}, ${formatIssueDate(document)}`;
 
 export const describeFact = (fact, locale) => ({
@@ -47,7 +47,7 @@ export const describeFact = (fact, locale) => ({
   sources: [
     joinParts(
       locale.t("summary.sources.official"),
-      fact.document && nameDocument(fact.document, locale),
+      fact.document && formatDocumentLabel(fact.document, locale),
     ),
   ],
   documentId: fact.document?.id,
@@ -78,7 +78,7 @@ const describeMedicineSource = ({ document, items, isOutdated }, showsDose, loca
     (isDispensed && t("documents.medicines.dispensed")) ||
     (isUndispensed && t("documents.medicines.notDispensed"));
   return joinParts(
-    nameDocument(document, locale),
+    formatDocumentLabel(document, locale),
     // The item's own supply is more exact than a status that covers the whole prescription.
     !(supplyText && isSupplyStatus && !isOutdated) && statusText,
     supplyText,
