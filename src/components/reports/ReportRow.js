@@ -29,7 +29,7 @@ const ReportRow = ({ report }) => {
       : navigation.navigate(ROUTES.report, { reportId: id });
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false}>
       <ReportedDocumentRow
         snapshot={documentSnapshot}
         subtitle={joinParts(profile?.displayName, formatSnapshotDate(documentSnapshot, locale))}
@@ -54,6 +54,7 @@ const ReportRow = ({ report }) => {
       {errorCode && (
         <View style={styles.rejection}>
           <Notice
+            isAlert
             tone="danger"
             title={t("reports.notSent")}
             text={describeRejection(errorCode, t)}
@@ -65,7 +66,6 @@ const ReportRow = ({ report }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm },
   rejection: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   state: { gap: 6, marginTop: 6 },
 });

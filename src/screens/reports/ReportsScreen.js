@@ -1,16 +1,15 @@
-import { FlatList, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import CardList from "../../components/common/CardList";
 import MessageView from "../../components/common/MessageView";
-import ScreenLayout, { PAGE_STYLE } from "../../components/common/ScreenLayout";
-import SyncRefreshControl from "../../components/common/SyncRefreshControl";
+import ScreenLayout from "../../components/common/ScreenLayout";
 import NotDownloadedView from "../../components/documents/NotDownloadedView";
 import ReportRow from "../../components/reports/ReportRow";
 import { useLocale } from "../../hooks/useLocale";
 import { selectReports } from "../../store/reports/reportSelectors";
 import { selectAreReportsDownloaded } from "../../store/reports/reportsSlice";
 
-const renderItem = ({ item }) => <ReportRow report={item} />;
+const renderCard = (report) => <ReportRow report={report} />;
 
 const ReportsScreen = () => {
   const { t } = useLocale();
@@ -29,20 +28,9 @@ const ReportsScreen = () => {
 
   return (
     <ScreenLayout title={t("reports.list.title")} showsRecord isScrollable={false}>
-      <FlatList
-        data={reports}
-        renderItem={renderItem}
-        ListEmptyComponent={emptyView}
-        refreshControl={<SyncRefreshControl />}
-        contentContainerStyle={[PAGE_STYLE, styles.content]}
-      />
+      <CardList items={reports} renderCard={renderCard} emptyView={emptyView} />
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  // A virtualized list does not measure `gap`, so each row carries its own spacing.
-  content: { gap: 0 },
-});
 
 export default ReportsScreen;
