@@ -7,10 +7,13 @@ import Touchable from "../components/common/Touchable";
 import { ROUTES } from "../constant/routes";
 import { RADIUS, SPACING } from "../constant/theme";
 import { useColors } from "../hooks/useColors";
+import { useLayout } from "../hooks/useLayout";
 import { useLocale } from "../hooks/useLocale";
 import { selectUnreadCount } from "../store/notifications/notificationsSlice";
 
 const MAX_BADGE_COUNT = 99;
+// The width of the five labels and the gaps between them, in either language, at a font scale of 1.
+const LABELS_WIDTH = 300;
 const TABS = {
   [ROUTES.home]: { labelKey: "common.tabs.home", icon: "home" },
   [ROUTES.timeline]: { labelKey: "common.tabs.timeline", icon: "timeline-text" },
@@ -23,6 +26,7 @@ const TABS = {
 const TabBar = ({ state, navigation, insets }) => {
   const { t } = useLocale();
   const colors = useColors();
+  const maxLabelScale = Math.max(1, useLayout().width / LABELS_WIDTH);
   const unreadCount = useSelector(selectUnreadCount);
 
   return (
@@ -70,7 +74,7 @@ const TabBar = ({ state, navigation, insets }) => {
             <AppText
               variant={isSelected ? "captionStrong" : "caption"}
               color={color}
-              allowFontScaling={false}
+              maxFontSizeMultiplier={maxLabelScale}
             >
               {label}
             </AppText>

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { RADIUS, SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
+import { useLayout } from "../../hooks/useLayout";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -17,6 +18,7 @@ const DISABLED_VARIANT = { background: "neutralTint", content: "secondaryText" }
 
 const Button = ({ title, icon, variant = "primary", disabled, isLoading, style, ...props }) => {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   const { background, content, border } = disabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
@@ -31,7 +33,7 @@ const Button = ({ title, icon, variant = "primary", disabled, isLoading, style, 
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} color={content} size={22} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} color={content} size={22} />}
       <AppText variant="bodyStrong" color={content} isCentered style={styles.title}>
         {title}
       </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import TextIcon from "./TextIcon";
 import Touchable from "./Touchable";
 
 /** One option of a choice. Pass `role="button"` for a chip that performs an action. */
@@ -26,7 +26,7 @@ const Chip = ({ title, icon, isSelected = false, role = "radio", ...props }) => 
             : { backgroundColor: colors.surface, borderColor: colors.divider },
         ]}
       >
-        {icon && <Icon name={icon} color={contentColor} size={18} />}
+        {icon && <TextIcon name={icon} color={contentColor} size={18} variant="secondaryStrong" />}
         <AppText variant="secondaryStrong" color={contentColor}>
           {title}
         </AppText>
@@ -36,7 +36,7 @@ const Chip = ({ title, icon, isSelected = false, role = "radio", ...props }) => 
 };
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center" },
+  target: { justifyContent: "center", paddingVertical: SPACING.xs },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,14 +3,8 @@ import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-
 import { useColors } from "../../hooks/useColors";
 
 /** Decorative: the control or text beside it carries the meaning. */
-const Icon = ({ name, color = "secondaryText", size = 24, style }) => (
-  <MaterialDesignIcons
-    aria-hidden
-    name={name}
-    size={size}
-    color={useColors()[color]}
-    style={style}
-  />
+const Icon = ({ name, color = "secondaryText", size = 24 }) => (
+  <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[color]} />
 );
 
 export default Icon;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import AppText from "./AppText";
-import Icon from "./Icon";
+import TextIcon from "./TextIcon";
 
 const IconText = ({ icon, text, variant = "secondary", color = "secondaryText" }) => (
   <View style={styles.row}>
-    <Icon name={icon} color={color} size={16} style={variant !== "caption" && styles.icon} />
+    <TextIcon name={icon} color={color} size={16} variant={variant} />
     <AppText variant={variant} color={color} style={styles.text}>
       {text}
     </AppText>
@@ -14,7 +14,6 @@ const IconText = ({ icon, text, variant = "secondary", color = "secondaryText" }
 
 const styles = StyleSheet.create({
   row: { maxWidth: "100%", flexDirection: "row", gap: 6 },
-  icon: { marginTop: 2 },
   text: { flexShrink: 1 },
 });
 

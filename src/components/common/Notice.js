@@ -5,7 +5,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import { joinSpokenParts } from "../../utils/text";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import TextIcon from "./TextIcon";
 
 const TONE_ICONS = {
   info: "information-outline",
@@ -23,7 +23,7 @@ const Notice = ({ title, text, tone = "info", icon = TONE_ICONS[tone], isAlert, 
       role={isAlert ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: useColors()[`${tone}Tint`] }]}
     >
-      <Icon name={icon} color={tone} size={22} />
+      <TextIcon name={icon} color={tone} size={20} variant={title ? "bodyStrong" : "secondary"} />
       <View style={styles.text}>
         {title && (
           <AppText variant="bodyStrong" color={tone}>
@@ -40,7 +40,7 @@ const Notice = ({ title, text, tone = "info", icon = TONE_ICONS[tone], isAlert, 
 };
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.card },
+  notice: { flexDirection: "row", gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
   text: { flex: 1, gap: 2, justifyContent: "center" },
 });
 

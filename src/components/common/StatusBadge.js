@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import TextIcon from "./TextIcon";
 
 /** `tone` is one of TONES. */
 const StatusBadge = ({ label, tone = "neutral", icon }) => (
   <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Tint`] }]}>
-    {icon && <Icon name={icon} color={tone} size={14} />}
+    {icon && <TextIcon name={icon} color={tone} size={14} variant="captionStrong" />}
     <AppText variant="captionStrong" color={tone} style={styles.label}>
       {label}
     </AppText>

@@ -2,25 +2,36 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
+import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
 import { useWebVersion } from "../../hooks/useWebVersion";
 import AppText from "../common/AppText";
 import IconText from "../common/IconText";
 import Touchable from "../common/Touchable";
 
-const Step = ({ number, text, children }) => (
-  <View style={styles.step}>
-    <View style={[styles.number, { backgroundColor: useColors().infoTint }]}>
-      <AppText variant="secondaryStrong" color="info" allowFontScaling={false}>
-        {number}
-      </AppText>
+const NUMBER_SIZE = 28;
+
+const Step = ({ number, text, children }) => {
+  const size = NUMBER_SIZE * useLayout().fontScale;
+  return (
+    <View style={styles.step}>
+      <View
+        style={[
+          styles.number,
+          { width: size, height: size, backgroundColor: useColors().infoTint },
+        ]}
+      >
+        <AppText variant="secondaryStrong" color="info">
+          {number}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText>{text}</AppText>
+        {children}
+      </View>
     </View>
-    <View style={styles.text}>
-      <AppText>{text}</AppText>
-      {children}
-    </View>
-  </View>
-);
+  );
+};
 
 const LinkSteps = () => {
   const { t } = useLocale();
@@ -41,13 +52,7 @@ const LinkSteps = () => {
 const styles = StyleSheet.create({
   steps: { flexGrow: 1, gap: SPACING.sm },
   step: { flexDirection: "row", gap: SPACING.md },
-  number: {
-    width: 28,
-    height: 28,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-  },
+  number: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
   text: { flex: 1, paddingTop: 3 },
 });
 

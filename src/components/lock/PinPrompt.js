@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "../../constant/theme";
+import { RADIUS, SPACING, TEXT_VARIANTS } from "../../constant/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
+import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
 import AppText from "../common/AppText";
 
@@ -11,6 +12,8 @@ const PinPrompt = ({ title, hint, error, errorDetail, digitCount, dotCount }) =>
   const { t } = useLocale();
   const colors = useColors();
   useAnnouncement(error, { whileLocked: true });
+  // Two lines are reserved, so that the pad does not move when a message appears.
+  const messageHeight = 2 * TEXT_VARIANTS.secondary.lineHeight * useLayout().fontScale;
   const filledDot = { backgroundColor: colors.primary, borderColor: colors.primary };
 
   return (
@@ -31,7 +34,7 @@ const PinPrompt = ({ title, hint, error, errorDetail, digitCount, dotCount }) =>
           />
         ))}
       </View>
-      <View style={styles.message}>
+      <View style={{ minHeight: messageHeight }}>
         <AppText
           role={error ? "alert" : undefined}
           variant="secondary"
@@ -51,11 +54,9 @@ const PinPrompt = ({ title, hint, error, errorDetail, digitCount, dotCount }) =>
 };
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACING.lg },
+  prompt: { gap: SPACING.lg, paddingBottom: SPACING.sm },
   dots: { flexDirection: "row", justifyContent: "center", gap: SPACING.lg },
   dot: { width: 16, height: 16, borderRadius: RADIUS.pill, borderWidth: 2 },
-  // Two lines are reserved, so that the pad does not move when a message appears.
-  message: { minHeight: 40 },
 });
 
 export default PinPrompt;
