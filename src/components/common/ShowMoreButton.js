@@ -5,7 +5,7 @@ const ShowMoreButton = ({ hiddenCount, onPress }) => (
   <Button
     variant="text"
     icon="chevron-down"
-    title={useLocale().t("timeline.showMore", { hiddenCount })}
+    title={useLocale().t("common.showMore", { hiddenCount })}
     onPress={onPress}
   />
 );
