@@ -22,7 +22,7 @@ it("shares the document under a readable file name", async () => {
   expect(sharePdf).toHaveBeenCalledWith({
     title: "Complete blood count",
     fileName: "Complete-blood-count_Maria-Petrova_2025-03-04.pdf",
-    html: expect.stringMatching(/Hemoglobin.*112.*120 to 160.*Below range/s),
+    html: expect.stringMatching(/Hemoglobin.*112.*120\sto\s160.*Below range/s),
   });
 });
 

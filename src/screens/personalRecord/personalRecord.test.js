@@ -122,5 +122,5 @@ it("deletes an entry after confirmation", async () => {
   await pressButton("Delete entry");
   await pressButton("Delete");
 
-  expect(await screen.findByText("Nothing entered yet")).toBeVisible();
+  expect(await screen.findByText("No entries yet")).toBeVisible();
 });
