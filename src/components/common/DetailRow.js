@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constant/theme";
+import { useLayout } from "../../hooks/useLayout";
 import AppText from "./AppText";
 
-/** A label and its value, side by side if they fit and otherwise one under the other. */
+/** A label and its value, side by side if they fit. A compact screen stacks every row alike. */
 const DetailRow = ({ label, value }) => (
-  <View accessible style={styles.row}>
+  <View accessible style={[styles.row, useLayout().isCompact ? styles.stacked : styles.inline]}>
     <AppText variant="secondary" color="secondaryText" style={styles.text}>
       {label}
     </AppText>
@@ -16,15 +17,14 @@ const DetailRow = ({ label, value }) => (
 );
 
 const styles = StyleSheet.create({
-  row: {
+  row: { rowGap: 2, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  stacked: { paddingVertical: 10 },
+  inline: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.lg,
-    rowGap: 2,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
   },
   text: { maxWidth: "100%" },
 });

@@ -5,7 +5,8 @@ import { useColors } from "../../hooks/useColors";
 import Icon from "./Icon";
 
 const IconCircle = ({ icon, color = "primary", size = 40 }) => {
-  const backgroundColor = getTint(useColors()[color]);
+  const colors = useColors();
+  const backgroundColor = colors[`${color}Tint`] ?? getTint(colors[color]);
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Icon name={icon} color={color} size={Math.round(size * 0.55)} />

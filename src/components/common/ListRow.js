@@ -43,7 +43,11 @@ const ListRow = ({
       </View>
       {!isCompact && valueText}
       {trailing}
-      {props.onPress && hasChevron && <Icon name="chevron-right" size={22} />}
+      {props.onPress && hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={22} />
+        </View>
+      )}
     </Container>
   );
 };
@@ -57,6 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  // Gives the text the blank sides of the glyph.
+  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   text: { flex: 1, gap: 2 },
 });
 

@@ -17,6 +17,7 @@ export const PAGE_STYLE = { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md };
  * Header, safe areas, keyboard avoidance and footer of a screen.
  * - `subtitle` names whose record it is; `header` replaces the blue header.
  * - `showsRecord` adds the sync banner and pull to refresh.
+ * - `hasSecondaryFooter` lets the footer scroll with the content on a compact screen.
  * - `isScrollable={false}` is for a screen that brings its own list.
  */
 const ScreenLayout = ({
@@ -25,17 +26,18 @@ const ScreenLayout = ({
   headerAction,
   header,
   footer,
+  hasSecondaryFooter = false,
   showsRecord = false,
   isScrollable = true,
   children,
 }) => {
   const colors = useColors();
-  const { hasLargeText } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   // The tab bar already keeps clear of the home indicator.
   const bottomInset = useNavigation().getState().type === "tab" ? 0 : insets.bottom;
   // With large text, a fixed footer would leave little room for the content.
-  const isFooterInline = hasLargeText && isScrollable;
+  const isFooterInline = isScrollable && (hasLargeText || (isCompact && hasSecondaryFooter));
   const hasFixedFooter = Boolean(footer) && !isFooterInline;
 
   return (
@@ -49,6 +51,8 @@ const ScreenLayout = ({
       <View style={[styles.fill, !hasFixedFooter && { paddingBottom: bottomInset }]}>
         {isScrollable ? (
           <ScrollView
+            // Lets a keyboard scroll a page that has no control.
+            tabIndex={0}
             contentContainerStyle={PAGE_STYLE}
             keyboardShouldPersistTaps="handled"
             refreshControl={showsRecord ? <SyncRefreshControl /> : undefined}

@@ -1,10 +1,9 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constant/theme";
 import { useLocale } from "../../hooks/useLocale";
 import { findEmailAddressProblem } from "../../utils/emailAddress";
 import { findPhoneNumberProblem } from "../../utils/phoneNumber";
-import Card from "../common/Card";
 import TextField from "../common/TextField";
 
 const ContactFields = ({ control, onSubmit }) => {
@@ -17,7 +16,7 @@ const ContactFields = ({ control, onSubmit }) => {
   });
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.fields}>
       <TextField
         control={control}
         name="phone"
@@ -40,12 +39,12 @@ const ContactFields = ({ control, onSubmit }) => {
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xl },
+  fields: { gap: SPACING.md },
 });
 
 export default ContactFields;

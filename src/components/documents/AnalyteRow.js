@@ -29,7 +29,7 @@ const AnalyteRow = ({ analyte, onPress }) => {
         <AppText variant="bodyStrong" style={styles.name}>
           {analyte.name}
         </AppText>
-        <View style={styles.value}>
+        <View style={[styles.value, onPress && styles.trailing]}>
           <AnalyteValue valueText={valueText} unit={analyte.unit} />
           {onPress && <Icon name="chevron-right" size={22} />}
         </View>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   name: { flexGrow: 1, flexBasis: "50%" },
   value: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  trailing: { marginLeft: "auto" },
 });
 
 export default AnalyteRow;

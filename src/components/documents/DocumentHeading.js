@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
-import { joinParts } from "../../utils/text";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import DocumentBadges from "./DocumentBadges";
@@ -19,9 +18,16 @@ const DocumentHeading = ({ document }) => {
         <AppText role="heading" aria-level={2} variant="heading" selectable>
           {document.title}
         </AppText>
-        <AppText variant="secondary" color="secondaryText" style={styles.subtitle}>
-          {joinParts(formatIssueDateTime(document), document.facilityName)}
-        </AppText>
+        <View style={styles.subtitle}>
+          <AppText variant="secondary" color="secondaryText">
+            {formatIssueDateTime(document)}
+          </AppText>
+          {document.facilityName ? (
+            <AppText variant="secondary" color="secondaryText">
+              {document.facilityName}
+            </AppText>
+          ) : null}
+        </View>
         <DocumentBadges document={document} />
       </View>
     </Card>

@@ -36,7 +36,7 @@ const DocumentNumber = ({ document }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  number: { letterSpacing: 1.5, fontVariant: ["tabular-nums"] },
+  number: { letterSpacing: 1.5 },
 });
 
 export default DocumentNumber;

@@ -6,7 +6,7 @@ import IconText from "../common/IconText";
 import StatusBadge from "../common/StatusBadge";
 import WrapRow from "../common/WrapRow";
 
-/** A medicine or care activity. `badge` is StatusBadge props; `lines` are `{ icon, text }`. */
+/** A medicine or care activity. `badge` is StatusBadge props; `lines` are IconText props. */
 const ItemRow = ({ name, badge, lines }) => (
   <View accessible style={styles.row}>
     <WrapRow isSpread>

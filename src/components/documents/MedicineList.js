@@ -22,7 +22,7 @@ const MedicineList = ({ items }) => {
             name={item.medicineName}
             badge={getDispensedBadge(item.dispensed, locale.t)}
             lines={[
-              { icon: "clock-outline", text: item.dose },
+              { icon: "clock-outline", text: item.dose, variant: "body", color: "text" },
               { icon: "package-variant-closed", text: formatQuantity(item, locale) },
             ]}
           />

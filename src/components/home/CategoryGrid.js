@@ -18,6 +18,8 @@ import DocumentTypeIcon from "../documents/DocumentTypeIcon";
 const MAX_COLUMN_COUNT = 3;
 const TILE_PADDING = 10;
 const LABEL_FONT_SIZE = 13;
+// A longer count would touch the icon at heading size.
+const MAX_LARGE_COUNT = 999;
 const MAX_LABEL_SCALE = 1.6;
 // The width of the longest word of any label, in either language, at LABEL_FONT_SIZE.
 const LONGEST_WORD_WIDTH = 90;
@@ -60,7 +62,7 @@ const CategoryGrid = ({ profileId }) => {
               <View style={styles.top}>
                 <DocumentTypeIcon type={type} />
                 <AppText
-                  variant="heading"
+                  variant={count > MAX_LARGE_COUNT ? "secondaryStrong" : "heading"}
                   color={isDownloaded && count > 0 ? "text" : "secondaryText"}
                 >
                   {isDownloaded ? formatNumber(count) : "–"}
@@ -83,7 +85,7 @@ const CategoryGrid = ({ profileId }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-  cell: { padding: SPACING.xs },
+  cell: { flexGrow: 1, padding: SPACING.xs },
   tile: {
     flexGrow: 1,
     minHeight: 98,

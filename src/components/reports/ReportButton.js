@@ -4,14 +4,19 @@ import { useSelector } from "react-redux";
 
 import { ROUTES } from "../../constant/routes";
 import { useDocumentReport } from "../../hooks/useDocumentReport";
+import { useLayout } from "../../hooks/useLayout";
 import { useLocale } from "../../hooks/useLocale";
 import { selectHasUsableContacts } from "../../store/contacts/contactsSlice";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 
+// On a narrower screen the button fits beside AddNoteButton only without its icon.
+const MIN_WIDTH_WITH_ICON = 390;
+
 /** Opens the report form, by way of Contact details if none are saved. */
 const ReportButton = ({ document, style }) => {
   const { t } = useLocale();
+  const { width } = useLayout();
   const navigation = useNavigation();
   const hasContacts = useSelector(selectHasUsableContacts);
   const { isOpen, hasDraft } = useDocumentReport(document);
@@ -26,7 +31,7 @@ const ReportButton = ({ document, style }) => {
     <>
       <Button
         variant="outlined"
-        icon="flag-outline"
+        icon={width >= MIN_WIDTH_WITH_ICON ? "flag-outline" : undefined}
         title={t(hasDraft && !isOpen ? "reports.continue" : "reports.action")}
         disabled={isOpen}
         onPress={handlePress}

@@ -77,7 +77,7 @@ const ContactDetailsScreen = ({ route, navigation }) => {
       <AppText color="secondaryText">
         {t(reportParams ? "contacts.beforeReport" : "contacts.introduction")}
       </AppText>
-      {status === "rejected" && <Notice tone="danger" text={t("contacts.rejected")} />}
+      {status === "rejected" && <Notice isAlert tone="danger" text={t("contacts.rejected")} />}
       {status === "pending" && isOffline && (
         <Notice icon="cloud-upload-outline" text={t("contacts.pending")} />
       )}

@@ -24,6 +24,9 @@ import { useLocale } from "../../hooks/useLocale";
 import { useProfile } from "../../hooks/useProfile";
 import { describeFields } from "../../utils/documentText";
 
+// A pharmacy or a clinic desk asks for the number of these first.
+const NUMBER_FIRST_TYPES = ["prescription", "referral"];
+
 const DocumentScreen = ({ route }) => {
   const { profileId, documentId } = route.params;
   const locale = useLocale();
@@ -46,17 +49,20 @@ const DocumentScreen = ({ route }) => {
 
   const { analytes, items, activities, certificateQr } = document.payload;
   const { paragraphs, details } = describeFields(document, locale);
+  const isNumberFirst = NUMBER_FIRST_TYPES.includes(document.type);
   return (
     <ScreenLayout
       {...layoutProps}
       headerAction={<ShareDocumentButton document={document} />}
       footer={<DocumentActions document={document} />}
+      hasSecondaryFooter
     >
       <DocumentHeading document={document} />
       {document.status === "cancelled" && (
         <Notice tone="danger" icon="cancel" text={t("documents.cancelledNotice")} />
       )}
       <ReportNotice document={document} />
+      {isNumberFirst && <DocumentNumber document={document} />}
       {certificateQr ? <CertificateCard document={document} /> : null}
       {analytes && <AnalyteList document={document} />}
       {items?.length > 0 && <MedicineList items={items} />}
@@ -65,7 +71,7 @@ const DocumentScreen = ({ route }) => {
       <DiagnosisList document={document} />
       <AttachmentList document={document} />
       <Section title={t("documents.details")}>
-        <DocumentNumber document={document} />
+        {!isNumberFirst && <DocumentNumber document={document} />}
         <RowGroup>
           <DetailRow label={t("documents.fields.patient")} value={profile.displayName} />
           <DetailRow
