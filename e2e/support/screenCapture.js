@@ -4,6 +4,7 @@ import { expect } from "@playwright/test";
 const MAX_PAGE_HEIGHT = 4_000;
 // Lets a list render its first batch of rows.
 const RENDER_DELAY_MS = 300;
+const HIDE_REFRESH_BADGE_CSS = ".__expo_fast_refresh { display: none !important }";
 // These rules are about the structure of a web document, which a phone screen does not have.
 const DOCUMENT_RULES = ["region", "landmark-one-main", "page-has-heading-one"];
 
@@ -63,7 +64,11 @@ export const createScreenCapture =
       await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_PAGE_HEIGHT) });
       await prepare();
     }
-    await page.screenshot({ path: `screenshots/${variant}/${name}.png`, scale: "css" });
+    await page.screenshot({
+      path: `screenshots/${variant}/${name}.png`,
+      scale: "css",
+      style: HIDE_REFRESH_BADGE_CSS,
+    });
     await page.setViewportSize(viewport);
 
     const { violations } = await new AxeBuilder({ page }).disableRules(DOCUMENT_RULES).analyze();
