@@ -1,4 +1,5 @@
 import { cleanup, configure } from "@testing-library/react-native";
+import { globalAgent } from "node:http";
 import { format } from "node:util";
 import { AccessibilityInfo, Platform } from "react-native";
 import { version as reactNativeVersion } from "react-native/package.json";
@@ -44,3 +45,6 @@ afterEach(async () => {
   jest.restoreAllMocks();
   expect(warnings).toEqual([]);
 });
+
+// Each test file loads its own axios, which would add listeners to the same pooled sockets.
+afterAll(() => globalAgent.destroy());
