@@ -58,7 +58,7 @@ it("shows the progress of a first sync", async () => {
 it("offers a way back from a document that cannot be rendered", async () => {
   const phone = await renderLinkedApp({ fixtures: FAMILY });
   console.error.mockImplementation(() => {});
-  const items = [buildPrescription({ payload: { items: [null] } })];
+  const items = [buildPrescription({ payload: { items: [{ medicineName: {} }] } })];
   await act(() =>
     phone.store.dispatch(
       documentCacheReplaced({ profileId: PARENT.id, cache: { items, isComplete: true } }),
