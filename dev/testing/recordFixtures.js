@@ -31,24 +31,3 @@ export const buildWarfarinOrder = ({ ageInDays = 10, item, payload, ...overrides
     payload: { items: [{ medicineName: "Warfarin 5 mg", dose: "1 a day", ...item }], ...payload },
     ...overrides,
   });
-
-export const buildOwnEntry = (overrides) => ({
-  id: "entry-1",
-  profileId: PARENT.id,
-  kind: "allergy",
-  label: "Walnuts",
-  value: "Itchy throat",
-  recordedAt: "2025-02-01",
-  updatedAt: "2025-02-01T10:00:00Z",
-  ...overrides,
-});
-
-export const buildOwnNote = (overrides) => ({
-  id: "note-1",
-  profileId: PARENT.id,
-  documentId: null,
-  text: "Ask about green tea",
-  createdAt: "2025-03-06T10:00:00Z",
-  updatedAt: "2025-03-06T10:00:00Z",
-  ...overrides,
-});

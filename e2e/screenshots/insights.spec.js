@@ -1,8 +1,5 @@
-import {
-  buildHemoglobinResult,
-  buildOwnEntry,
-  buildOwnNote,
-} from "../../dev/testing/recordFixtures";
+import { buildHemoglobinResult } from "../../dev/testing/recordFixtures";
+import { buildEntry, buildNote } from "../../dev/testing/userRecordFixtures";
 import { printSharedPdf } from "../support/pdf";
 import { enrolCitizen, ingestDocuments } from "../support/recordSystem";
 import { expect, test } from "../support/test";
@@ -92,10 +89,10 @@ test("own entries", async ({ app, capture, page }) => {
   const { citizenId, profileId } = await enrolCitizen();
   const reading = { kind: "measurement", label: "bloodPressure", unit: "mmHg" };
   const entries = [
-    buildOwnEntry(),
-    buildOwnEntry({ ...reading, value: "142/91", recordedAt: "2025-03-01" }),
-    buildOwnEntry({ ...reading, value: "135/88", recordedAt: "2025-03-04" }),
-    buildOwnEntry({ ...reading, value: "124/79", recordedAt: "2025-03-15", recordedTime: "08:30" }),
+    buildEntry({ label: "Walnuts", value: "Itchy throat", recordedAt: "2025-02-01" }),
+    buildEntry({ ...reading, value: "142/91", recordedAt: "2025-03-01" }),
+    buildEntry({ ...reading, value: "135/88", recordedAt: "2025-03-04" }),
+    buildEntry({ ...reading, value: "124/79", recordedAt: "2025-03-15", recordedTime: "08:30" }),
   ];
   const records = {
     entries: entries.map((entry, index) => ({
@@ -104,7 +101,7 @@ test("own entries", async ({ app, capture, page }) => {
       profileId,
       ...VERSION,
     })),
-    notes: [buildOwnNote({ profileId, ...VERSION })],
+    notes: [buildNote({ profileId, text: "Ask about green tea", ...VERSION })],
   };
   await page.route(/\/sync$/, async (route) => {
     const response = await route.fetch();

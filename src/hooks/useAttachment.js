@@ -7,7 +7,7 @@ import { hasOfflineCopy, loadAttachment } from "../store/attachments/attachmentT
 import { selectIsLocked } from "../store/lock/lockSlice";
 import { useServices } from "./useServices";
 
-/** Returns `{ open, isSaved, progress, errorCode }`. `progress` is null except in a download. */
+/** Returns `{ openAttachment, isSaved, progress, errorCode }`. `progress` is null except in a download. */
 export const useAttachment = (document, attachment) => {
   const dispatch = useDispatch();
   const store = useStore();
@@ -40,7 +40,7 @@ export const useAttachment = (document, attachment) => {
     }
   };
 
-  const open = async () => {
+  const openAttachment = async () => {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setErrorCode(null);
@@ -57,5 +57,5 @@ export const useAttachment = (document, attachment) => {
     }
   };
 
-  return { open, isSaved, progress, errorCode };
+  return { openAttachment, isSaved, progress, errorCode };
 };

@@ -19,7 +19,7 @@ export const useDeviceLinking = () => {
   // A ref, because the camera can report one code several times before the next render.
   const isBusyRef = useRef(false);
 
-  const link = async (payload) => {
+  const sendPayload = async (payload) => {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setIsLinking(true);
@@ -37,5 +37,5 @@ export const useDeviceLinking = () => {
     }
   };
 
-  return { link, isLinking, errorCode, clearError: () => setErrorCode(null) };
+  return { sendPayload, isLinking, errorCode, clearError: () => setErrorCode(null) };
 };

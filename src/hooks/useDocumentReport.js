@@ -1,7 +1,7 @@
 import { shallowEqual, useSelector } from "react-redux";
 
-import { selectConfirmedDocumentIds } from "../store/reports/confirmedReports";
 import {
+  selectConfirmedDocumentIds,
   selectDraft,
   selectHasOpenReport,
   selectSentReport,

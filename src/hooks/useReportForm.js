@@ -52,7 +52,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
     savedAt: new Date().toISOString(),
   });
 
-  const submit = handleSubmit(async ({ comment }) => {
+  const submitReport = handleSubmit(async ({ comment }) => {
     if (!(await saveAction(reportQueued(buildFields(cleanRecordText(comment)))))) return;
     allowLeaving();
     navigation.popTo(ROUTES.reports);
@@ -83,7 +83,7 @@ export const useReportForm = ({ profileId, documentId, documentSnapshot }) => {
     hasSaveFailed,
     isSubmitting: formState.isSubmitting,
     discardDialogProps: dialogProps,
-    submit,
+    submitReport,
     deleteDraft,
   };
 };

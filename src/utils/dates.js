@@ -19,7 +19,7 @@ export const addToCalendarDate = (calendarDate, amount, unit) =>
   toCalendarDate(moment(calendarDate, CALENDAR_DATE_FORMAT).add(amount, unit).toDate());
 
 /** A date is valid through its last day, until local midnight. */
-export const isPastDate = (calendarDate) => calendarDate < getToday();
+export const isPastDate = (calendarDate, today = getToday()) => calendarDate < today;
 
 export const getAgeInMonths = (birthDate) => moment().diff(parseCalendarDate(birthDate), "months");
 

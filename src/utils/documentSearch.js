@@ -1,5 +1,4 @@
 import { getDocumentType } from "../constant/documentTypes";
-import { getIssueDate } from "./dates";
 import { memoizeByIdentity } from "./memoizeByIdentity";
 import { getNoteSearchText } from "./noteSearch";
 import { createSearchMatcher, normalizeSearchText } from "./searchText";
@@ -38,17 +37,4 @@ export const filterByText = (documents, query, notes = []) => {
   return documents.filter((document) =>
     matchesQuery(getSearchText(document) + (noteTexts.get(document.id) ?? "")),
   );
-};
-
-// A month sorts as the prefix of its days, so a partial date matches any range that it overlaps.
-const DATE_LENGTHS = { year: 4, month: 7, day: 10 };
-
-/** `from` and `to` are inclusive calendar dates; either may be null. */
-export const filterByDateRange = (documents, { from, to }) => {
-  if (!from && !to) return documents;
-  return documents.filter((document) => {
-    const length = DATE_LENGTHS[document.payload.issuedAtPrecision ?? "day"];
-    const date = getIssueDate(document).slice(0, length);
-    return (!from || date >= from.slice(0, length)) && (!to || date <= to.slice(0, length));
-  });
 };

@@ -15,8 +15,6 @@ const parseDecimal = (text) => {
   return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(",", ".")) : null;
 };
 
-export const getPresetUnits = (preset) => Object.keys(MEASUREMENT_PRESETS[preset].ranges);
-
 /** For a new measurement, `entry` holds only the `label` and `unit` to start from. */
 export const toMeasurementValues = (entry, { language }) => {
   const values = { preset: "weight", unit: "kg", label: "", freeUnit: "", diastolic: "" };

@@ -34,7 +34,9 @@ export const getMeasurementUnit = (measurement, { t }) =>
 export const formatMeasurementValue = (measurement, { formatNumber }) =>
   getMeasurementNumbers(measurement).map(formatNumber).join("/") || measurement.value;
 
+export const getPresetUnits = (preset) => Object.keys(MEASUREMENT_PRESETS[preset].ranges);
+
 /** Returns the unit of the first `preset` measurement in `entries`, or the preset's default. */
 export const findLastUnit = (entries, preset) =>
   entries.find((entry) => entry.label === preset && getMeasurementPreset(entry))?.unit ??
-  Object.keys(MEASUREMENT_PRESETS[preset].ranges)[0];
+  getPresetUnits(preset)[0];

@@ -15,15 +15,15 @@ import ProgressBar from "../common/ProgressBar";
 const AttachmentRow = ({ document, attachment }) => {
   const locale = useLocale();
   const { t } = locale;
-  const { open, isSaved, progress, errorCode } = useAttachment(document, attachment);
+  const { openAttachment, isSaved, progress, errorCode } = useAttachment(document, attachment);
   const isPdf = attachment.contentType === "application/pdf";
   const isDownloading = progress !== null;
 
   const title = getAttachmentTitle(attachment.fileName);
   const kind = t(isPdf ? "attachments.pdf" : "attachments.image");
   const size = formatByteCount(attachment.byteCount, locale);
-  const restingStatus = isSaved ? "saved" : "notDownloaded";
-  const status = t(`attachments.statuses.${isDownloading ? "downloading" : restingStatus}`, {
+  const idleStatus = isSaved ? "saved" : "notDownloaded";
+  const status = t(`attachments.statuses.${isDownloading ? "downloading" : idleStatus}`, {
     percent: Math.round(progress * 100),
   });
 
@@ -39,7 +39,7 @@ const AttachmentRow = ({ document, attachment }) => {
           !isSaved && !isDownloading && <Icon name="tray-arrow-down" color="primary" size={22} />
         }
         hasChevron={isSaved}
-        onPress={open}
+        onPress={openAttachment}
       >
         {isDownloading && <IconText icon="tray-arrow-down" color="info" text={status} />}
         {!isDownloading && isSaved && (

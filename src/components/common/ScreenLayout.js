@@ -18,7 +18,7 @@ export const PAGE_STYLE = { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md };
  * - `subtitle` names whose record it is; `header` replaces the blue header.
  * - `showsRecord` adds the sync banner and pull to refresh.
  * - `hasSecondaryFooter` lets the footer scroll with the content on a compact screen.
- * - `isScrollable={false}` is for a screen that brings its own list.
+ * - `isScrollable={false}` is for a screen that renders its own list.
  */
 const ScreenLayout = ({
   title,

@@ -1,4 +1,5 @@
 import { useLocale } from "../../hooks/useLocale";
+import { useToday } from "../../hooks/useToday";
 import { isPastDate } from "../../utils/dates";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
@@ -6,9 +7,10 @@ import ItemRow from "./ItemRow";
 
 const ActivityList = ({ activities }) => {
   const { t, formatDate } = useLocale();
+  const today = useToday();
   const describeDate = (key, date) => t(`documents.activities.${key}`, { date: formatDate(date) });
   const getDueBadge = (date) =>
-    isPastDate(date)
+    isPastDate(date, today)
       ? { label: describeDate("wasDue", date), tone: "warning" }
       : { label: describeDate("nextDue", date), tone: "info" };
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ROUTES } from "../../constant/routes";
+import { useDocumentValidity } from "../../hooks/useDocumentValidity";
 import { useLocale } from "../../hooks/useLocale";
 import { countMarkers, isNumber } from "../../utils/analytes";
 import AppText from "../common/AppText";
@@ -15,7 +16,8 @@ const AnalyteList = ({ document }) => {
   const { analytes } = document.payload;
   const { outOfRangeCount } = countMarkers(analytes);
 
-  const hasTrend = ({ value }) => isNumber(value) && document.status !== "cancelled";
+  const { isVoid } = useDocumentValidity(document);
+  const hasTrend = ({ value }) => isNumber(value) && !isVoid;
   const openTrend = ({ name, loincCode, unit }) =>
     navigation.push(ROUTES.trend, {
       profileId: document.profileId,

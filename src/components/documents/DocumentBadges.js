@@ -1,7 +1,5 @@
-import { useSelector } from "react-redux";
-
+import { useDocumentValidity } from "../../hooks/useDocumentValidity";
 import { useLocale } from "../../hooks/useLocale";
-import { selectConfirmedDocumentIds } from "../../store/reports/confirmedReports";
 import { countMarkers } from "../../utils/analytes";
 import { describeStatus } from "../../utils/documentText";
 import StatusBadge from "../common/StatusBadge";
@@ -13,8 +11,8 @@ const DocumentBadges = ({ document, showsMarkers = false }) => {
   const { t } = useLocale();
   const { status, payload } = document;
   // A confirmed report overrides the status and the values: the event did not take place.
-  const isReportConfirmed = useSelector(selectConfirmedDocumentIds).has(document.id);
-  const hasMarkers = showsMarkers && status !== "cancelled" && !isReportConfirmed;
+  const { isVoid, isReportConfirmed } = useDocumentValidity(document);
+  const hasMarkers = showsMarkers && !isVoid;
   const { outOfRangeCount, flaggedCount } = countMarkers(hasMarkers ? payload.analytes : []);
 
   return (

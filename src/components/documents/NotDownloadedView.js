@@ -7,7 +7,7 @@ import Button from "../common/Button";
 import MessageView from "../common/MessageView";
 import SkeletonList from "../common/SkeletonList";
 
-/** Stands in for a record that is not on the phone: a skeleton, or the reason if sync failed. */
+/** The placeholder for a record that is not on the phone: a skeleton, or the reason if sync failed. */
 const NotDownloadedView = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 
 import { getDocumentType } from "../../constant/documentTypes";
 import { ROUTES } from "../../constant/routes";
 import { RADIUS, SPACING } from "../../constant/theme";
 import { useColors } from "../../hooks/useColors";
+import { useDocumentValidity } from "../../hooks/useDocumentValidity";
 import { useLocale } from "../../hooks/useLocale";
-import { selectConfirmedDocumentIds } from "../../store/reports/confirmedReports";
+import { useToday } from "../../hooks/useToday";
 import { countMarkers } from "../../utils/analytes";
-import { addToCalendarDate, getIssueDate, getToday } from "../../utils/dates";
+import { addToCalendarDate, getIssueDate } from "../../utils/dates";
 import { getIssuerText } from "../../utils/documentText";
 import { joinParts } from "../../utils/text";
 import AppText from "../common/AppText";
@@ -30,12 +30,11 @@ const summarizeDocument = (document, t) => {
 
 const LatestDocumentCard = ({ document }) => {
   const { t, formatIssueDate } = useLocale();
+  const today = useToday();
   const colors = useColors();
   const navigation = useNavigation();
-  const isReportConfirmed = useSelector(selectConfirmedDocumentIds).has(document.id);
-  const isVoid = isReportConfirmed || ["cancelled", "notDone"].includes(document.status);
-  const isNew =
-    getIssueDate(document) >= addToCalendarDate(getToday(), -NEW_DOCUMENT_DAY_COUNT, "days");
+  const { isVoid } = useDocumentValidity(document);
+  const isNew = getIssueDate(document) >= addToCalendarDate(today, -NEW_DOCUMENT_DAY_COUNT, "days");
   const summary = summarizeDocument(document, t);
 
   const handlePress = () =>

@@ -21,7 +21,7 @@ const PinChooser = ({ title, onSaved }) => {
   const [errorKey, setErrorKey] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
 
-  const restart = (key) => {
+  const restartEntry = (key) => {
     haptics.signalError();
     setErrorKey(key);
     setFirstEntry(null);
@@ -40,9 +40,9 @@ const PinChooser = ({ title, onSaved }) => {
       setDigits("");
     } else if (digits === firstEntry) {
       setIsSaving(true);
-      dispatch(setPin(digits)).then(onSaved, () => restart("lock.saveFailed"));
+      dispatch(setPin(digits)).then(onSaved, () => restartEntry("lock.saveFailed"));
     } else {
-      restart("lock.confirm.mismatch");
+      restartEntry("lock.confirm.mismatch");
     }
   };
 

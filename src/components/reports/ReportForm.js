@@ -43,7 +43,7 @@ const ReportForm = ({ profileId, documentId, documentSnapshot }) => {
         title={t("reports.form.submit")}
         disabled={blocker !== null}
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitReport}
       />
     </>
   );

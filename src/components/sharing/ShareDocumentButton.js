@@ -1,10 +1,10 @@
 import { ActivityIndicator } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { useColors } from "../../hooks/useColors";
+import { useDocumentValidity } from "../../hooks/useDocumentValidity";
 import { useLocale } from "../../hooks/useLocale";
 import { usePdfSharing } from "../../hooks/usePdfSharing";
-import { selectConfirmedDocumentIds } from "../../store/reports/confirmedReports";
 import { snackbarShown } from "../../store/session/sessionSlice";
 import { buildDocumentPdf } from "../../utils/pdf/documentPdf";
 import IconButton from "../common/IconButton";
@@ -13,7 +13,7 @@ const ShareDocumentButton = ({ document }) => {
   const { t } = useLocale();
   const colors = useColors();
   const dispatch = useDispatch();
-  const isReportConfirmed = useSelector(selectConfirmedDocumentIds).has(document.id);
+  const { isReportConfirmed } = useDocumentValidity(document);
   const { sharePdf, isSharing } = usePdfSharing(document.profileId);
 
   const handleShare = async () => {

@@ -10,7 +10,7 @@ import CollapsibleRowGroup from "../common/CollapsibleRowGroup";
 import IconCircle from "../common/IconCircle";
 import SummaryRow from "./SummaryRow";
 
-// A doctor has to see these groups whole; the others start short.
+// A doctor has to see these groups whole; the others start collapsed.
 const EXPANDED_GROUPS = ["current", "conflicting", "recent"];
 const INITIAL_ROW_COUNT = 6;
 

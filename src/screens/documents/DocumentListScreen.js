@@ -18,7 +18,8 @@ import {
   selectIsRecordDownloaded,
 } from "../../store/documents/documentSelectors";
 import { getIssueDate } from "../../utils/dates";
-import { filterByDateRange, filterByText, getSearchText } from "../../utils/documentSearch";
+import { filterByDateRange } from "../../utils/documentDateFilter";
+import { filterByText, getSearchText } from "../../utils/documentSearch";
 
 const getIssueYear = (document) => getIssueDate(document).slice(0, 4);
 

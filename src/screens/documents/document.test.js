@@ -1,6 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openDocument, pressButton, renderLinkedApp, syncApp } from "../../../dev/testing/app";
+import {
+  openDocument,
+  pressButton,
+  renderLinkedApp,
+  setAppStatus,
+  syncApp,
+} from "../../../dev/testing/app";
+import { advanceDateByOneDay } from "../../../dev/testing/clock";
 import { buildLabResult, buildPrescription, buildVaccination } from "../../../dev/testing/fixtures";
 import { getToday } from "../../utils/dates";
 
@@ -133,8 +140,17 @@ describe("certificate", () => {
     expect(screen.getByText("Expired on 1 Jan 2020")).toBeVisible();
   });
 
-  it("is not valid on a cancelled vaccination", async () => {
-    await showCertificate({ validUntil: "2999-01-01" }, { status: "cancelled" });
+  it("expires while it is open", async () => {
+    const phone = await showCertificate({ validUntil: getToday() });
+
+    advanceDateByOneDay();
+    await setAppStatus(phone, "active");
+
+    expect(screen.getByText(/^Expired on/)).toBeVisible();
+  });
+
+  it.each(["cancelled", "notDone", "rejected"])("is not valid with status %s", async (status) => {
+    await showCertificate({ validUntil: "2999-01-01" }, { status });
 
     expect(screen.getByText("Not valid")).toBeVisible();
   });

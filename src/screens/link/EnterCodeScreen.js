@@ -15,10 +15,10 @@ import { parsePairingPayload } from "../../utils/pairingCode";
 const EnterCodeScreen = () => {
   const { t } = useLocale();
   const { openWebVersion } = useWebVersion();
-  const { link, isLinking, errorCode } = useDeviceLinking();
+  const { sendPayload, isLinking, errorCode } = useDeviceLinking();
   const { control, handleSubmit } = useForm({ defaultValues: { code: "" } });
 
-  const handleLink = handleSubmit(({ code }) => link(parsePairingPayload(code)));
+  const handleLink = handleSubmit(({ code }) => sendPayload(parsePairingPayload(code)));
 
   return (
     <ScreenLayout

@@ -27,7 +27,7 @@ const QrLinkScreen = ({ navigation }) => {
   const colors = useColors();
   const { camera, links } = useServices();
   const { permission, requestPermission } = useCameraPermission();
-  const { link, isLinking, errorCode, clearError } = useDeviceLinking();
+  const { sendPayload, isLinking, errorCode, clearError } = useDeviceLinking();
   const [hasSeenForeignCode, setHasSeenForeignCode] = useState(false);
   const isLocked = useSelector(selectIsLocked);
   const isCameraOn = useIsFocused() && permission === "granted" && !isLocked;
@@ -36,7 +36,7 @@ const QrLinkScreen = ({ navigation }) => {
     if (errorCode) return;
     const payload = parsePairingPayload(text);
     setHasSeenForeignCode(!payload);
-    if (payload) link(payload);
+    if (payload) sendPayload(payload);
   };
 
   const renderSheet = () => {

@@ -209,6 +209,15 @@ describe("Welcome", () => {
     );
   });
 
+  it("gives the web version's address when no browser opens", async () => {
+    const phone = await renderApp(await launchPhone());
+    phone.services.links.openUrl.mockRejectedValue(new Error("No browser"));
+
+    await pressControl("link", /Sign in to your record/);
+
+    expect(await screen.findByText(/^No browser opened/)).toBeVisible();
+  });
+
   it("changes the language before linking", async () => {
     await renderApp(await launchPhone());
     await pressButton(/English/);

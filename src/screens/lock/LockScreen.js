@@ -15,7 +15,7 @@ import { useLocale } from "../../hooks/useLocale";
 import { appUnlocked, selectPin } from "../../store/lock/lockSlice";
 import { clearPinFailures } from "../../store/lock/pinThunks";
 
-/** Lies over the navigator, which stays mounted so that unlocking returns to the same screen. */
+/** Overlays the navigator, which stays mounted so that unlocking returns to the same screen. */
 const LockScreen = () => {
   const { t } = useLocale();
   const dispatch = useDispatch();
@@ -29,7 +29,7 @@ const LockScreen = () => {
   const handleBiometrics = async () => {
     if (!(await authenticate())) return;
     dispatch(appUnlocked());
-    if (failureCount > 0) dispatch(clearPinFailures()).catch(() => {});
+    if (failureCount > 0) dispatch(clearPinFailures());
   };
 
   // Once for each lock: the prompt itself makes the app inactive and then active again.

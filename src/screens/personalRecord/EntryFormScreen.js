@@ -2,8 +2,8 @@ import { useForm } from "react-hook-form";
 import { useSelector } from "react-redux";
 
 import BloodGroupFields from "../../components/personalRecord/BloodGroupFields";
-import ContactFields from "../../components/personalRecord/ContactFields";
 import DiagnosisFields from "../../components/personalRecord/DiagnosisFields";
+import EmergencyContactFields from "../../components/personalRecord/EmergencyContactFields";
 import MeasurementFields from "../../components/personalRecord/MeasurementFields";
 import RecordFormLayout from "../../components/userRecords/RecordFormLayout";
 import { useLocale } from "../../hooks/useLocale";
@@ -16,7 +16,7 @@ const FIELD_COMPONENTS = {
   allergy: DiagnosisFields,
   condition: DiagnosisFields,
   bloodGroup: BloodGroupFields,
-  emergencyContact: ContactFields,
+  emergencyContact: EmergencyContactFields,
   measurement: MeasurementFields,
 };
 

@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { hasVoidStatus } from "../../utils/documentStatus";
 import { selectDocuments, selectDocumentsOfType } from "../documents/documentSelectors";
-import { selectConfirmedDocumentIds } from "../reports/confirmedReports";
+import { selectConfirmedDocumentIds } from "../reports/reportSelectors";
 
 const filterValidDocuments = (documents, confirmedIds) =>
   documents.filter((document) => !hasVoidStatus(document) && !confirmedIds.has(document.id));

@@ -32,6 +32,12 @@ export const selectHasOpenReport = (state, profileId, documentId) =>
   state.reports.openDocumentIds.includes(documentId) ||
   selectReportsOnDocument(state, profileId, documentId).some(isOpenReport);
 
+/** Returns the Set of documents whose care, by a confirmed report, did not take place. */
+export const selectConfirmedDocumentIds = createSelector(
+  (state) => state.reports.confirmedDocumentIds,
+  (ids) => new Set(ids),
+);
+
 /** True if the document was deleted or its profile is no longer listed, not merely undownloaded. */
 export const selectIsDocumentRemoved = (state, profileId, documentId) =>
   !selectProfile(state, profileId) ||

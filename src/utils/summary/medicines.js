@@ -1,5 +1,5 @@
 import { addToCalendarDate } from "../dates";
-import { filterByDateRange } from "../documentSearch";
+import { filterByDateRange } from "../documentDateFilter";
 import { hasUsableStatus } from "../documentStatus";
 import { groupBy } from "../groupBy";
 import { getNameKey } from "../nameKey";

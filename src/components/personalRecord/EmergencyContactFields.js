@@ -2,7 +2,7 @@ import { useLocale } from "../../hooks/useLocale";
 import TextField from "../common/TextField";
 
 // Autofill is off, because it would offer the user's own name and number.
-const ContactFields = ({ control }) => {
+const EmergencyContactFields = ({ control }) => {
   const { t } = useLocale();
   return (
     <>
@@ -26,4 +26,4 @@ const ContactFields = ({ control }) => {
   );
 };
 
-export default ContactFields;
+export default EmergencyContactFields;
