@@ -1,6 +1,7 @@
 import { useSelector } from "react-redux";
 
 import ComingUpSection from "../../components/comingUp/ComingUpSection";
+import ErrorBoundary from "../../components/common/ErrorBoundary";
 import Notice from "../../components/common/Notice";
 import ScreenLayout from "../../components/common/ScreenLayout";
 import Section from "../../components/common/Section";
@@ -15,6 +16,9 @@ import { useLocale } from "../../hooks/useLocale";
 import { selectDocuments, selectIsRecordDownloaded } from "../../store/documents/documentSelectors";
 import { selectCurrentProfile } from "../../store/profiles/profilesSlice";
 import { getFirstName } from "../../utils/text";
+
+// A document that cannot be rendered hides its own card, and leaves the rest of Home working.
+const renderNothing = () => null;
 
 const HomeScreen = () => {
   const { t } = useLocale();
@@ -38,12 +42,18 @@ const HomeScreen = () => {
   return (
     <ScreenLayout header={header} showsRecord>
       {!isDownloaded && <DownloadCard profileId={profile.id} />}
-      {isDownloaded && latestDocument && <LatestDocumentCard document={latestDocument} />}
+      {isDownloaded && latestDocument && (
+        <ErrorBoundary key={latestDocument.id} renderFallback={renderNothing}>
+          <LatestDocumentCard document={latestDocument} />
+        </ErrorBoundary>
+      )}
       {isDownloaded && !latestDocument && <Notice text={t("home.emptyRecord")} />}
       <Section title={recordTitle} trailing={<SyncCaption />}>
         <CategoryGrid profileId={profile.id} />
       </Section>
-      <ComingUpSection profileId={profile.id} />
+      <ErrorBoundary key={profile.id} renderFallback={renderNothing}>
+        <ComingUpSection profileId={profile.id} />
+      </ErrorBoundary>
       <Shortcuts profileId={profile.id} />
     </ScreenLayout>
   );

@@ -58,7 +58,7 @@ it("shows the progress of a first sync", async () => {
 it("offers a way back from a document that cannot be rendered", async () => {
   const phone = await renderLinkedApp({ fixtures: FAMILY });
   console.error.mockImplementation(() => {});
-  const items = [buildPrescription({ payload: { items: [{ medicineName: {} }] } })];
+  const items = [buildPrescription({ payload: { items: [null] } })];
   await act(() =>
     phone.store.dispatch(
       documentCacheReplaced({ profileId: PARENT.id, cache: { items, isComplete: true } }),
@@ -69,6 +69,20 @@ it("offers a way back from a document that cannot be rendered", async () => {
   await pressButton("Go back");
 
   expect(await screen.findByRole("heading", { name: "Your record" })).toBeVisible();
+});
+
+it("keeps Home working when the newest document's card cannot be rendered", async () => {
+  const phone = await renderLinkedApp();
+  console.error.mockImplementation(() => {});
+  const items = [buildLabResult({ payload: { analytes: [null] } })];
+
+  await act(() =>
+    phone.store.dispatch(
+      documentCacheReplaced({ profileId: PARENT.id, cache: { items, isComplete: true } }),
+    ),
+  );
+
+  expect(screen.getByRole("button", { name: "Lab results, 1 document" })).toBeVisible();
 });
 
 it.each([
