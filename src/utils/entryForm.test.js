@@ -44,6 +44,12 @@ it.each([
   });
 });
 
+it("gives a range's limits with the language's separator", () => {
+  const errors = findEntryErrors(buildValues("measurement", { value: "935" }), getLocale("bg").t);
+
+  expect(errors.value.message).toContain("от 0,2 до 650");
+});
+
 it("opens a stored decimal with the language's separator", () => {
   const values = toEntryValues("measurement", { ...WEIGHT, value: "93.5" }, getLocale("bg"));
 

@@ -38,7 +38,8 @@ const findPresetValueError = (text, { preset, unit }, t) => {
   const [minimum, maximum] = MEASUREMENT_PRESETS[preset].ranges[unit];
   if (number >= minimum && number <= maximum) return undefined;
   const unitText = t(`personalRecord.units.${unit}`);
-  return t("personalRecord.errors.outOfRange", { minimum, maximum, unit: unitText });
+  // Not named `unit`: i18next passes every variable to Intl.NumberFormat as an option.
+  return t("personalRecord.errors.outOfRange", { minimum, maximum, unitText });
 };
 
 const findDiastolicError = (values, t) => {
