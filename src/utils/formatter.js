@@ -6,11 +6,17 @@ import { getIssueDate } from "./dates";
 // Importing a locale makes it moment's default.
 moment.locale("en");
 
+// No-break spaces keep a date from wrapping after its day.
 const DATE_FORMATS = {
-  en: { day: "D MMM YYYY", longDay: "D MMMM YYYY", month: "MMMM YYYY", year: "YYYY" },
+  en: {
+    day: "D\u00a0MMM\u00a0YYYY",
+    longDay: "D\u00a0MMMM YYYY",
+    month: "MMMM YYYY",
+    year: "YYYY",
+  },
   bg: {
     day: "D.MM.YYYY\u00a0[г.]",
-    longDay: "D MMMM YYYY\u00a0[г.]",
+    longDay: "D\u00a0MMMM YYYY\u00a0[г.]",
     month: "MMMM YYYY\u00a0[г.]",
     year: "YYYY\u00a0[г.]",
   },

@@ -1,8 +1,8 @@
 import { createFormatter } from "./formatter";
 
 it.each([
-  ["en", undefined, "28 Feb 2025, 16:00"],
-  ["en", "day", "1 Mar 2025"],
+  ["en", undefined, "28\u00a0Feb\u00a02025, 16:00"],
+  ["en", "day", "1\u00a0Mar\u00a02025"],
   ["en", "month", "March 2025"],
   ["en", "year", "2025"],
   ["bg", "month", "март 2025\u00a0г."],

@@ -1,8 +1,8 @@
 /** Counts Unicode code points, as the gateway does. */
 export const countCharacters = (text) => [...text].length;
 
-/** Joins the non-empty `parts` with a middle dot. */
-export const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
+/** Joins the non-empty `parts` with a middle dot, which never starts a line. */
+export const joinParts = (...parts) => parts.filter(Boolean).join("\u00a0· ");
 
 /** Joins the non-empty `parts` into one label for a screen reader. */
 export const joinSpokenParts = (...parts) => parts.filter(Boolean).join(", ");

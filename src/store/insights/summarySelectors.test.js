@@ -85,7 +85,7 @@ describe("medicines", () => {
     expect(rows).toMatchObject([
       {
         detail: "2 a day",
-        sources: [`Prescription, ${date} · Active`, "Official list · At night"],
+        sources: [`Prescription, ${date}\u00a0· Active`, "Official list\u00a0· At night"],
       },
     ]);
   });
@@ -163,7 +163,10 @@ describe("conditions", () => {
     });
 
   it.each([
-    ["active", [{ group: "current", sources: ["Official record · Lab result, 4 Mar 2025"] }]],
+    [
+      "active",
+      [{ group: "current", sources: ["Official record\u00a0· Lab result, 4\u00a0Mar\u00a02025"] }],
+    ],
     ["resolved", [{ group: "ended", badges: [{ label: "Resolved" }] }]],
     ["refuted", []],
   ])("lets the official status %s decide over a document's diagnosis", async (status, expected) => {
@@ -186,7 +189,11 @@ describe("vaccinations", () => {
     const documents = [first, buildVaccination({ issuedAt: "2024-09-12T12:00:00Z" })];
 
     expect(await loadRows("vaccinations", { documents })).toMatchObject([
-      { title: "Td", detail: "Dose 2", sources: ["12 Sep 2024 · latest of 2 recorded"] },
+      {
+        title: "Td",
+        detail: "Dose 2",
+        sources: ["12\u00a0Sep\u00a02024\u00a0· latest of 2 recorded"],
+      },
     ]);
   });
 
