@@ -60,15 +60,15 @@ const startDownload = async ({ services: { gateway } }) => {
     responseType: "arraybuffer",
     expectedContentType: LETTER.contentType,
   });
-  let resolveRequest;
+  let resolveResponse;
   jest.spyOn(gateway, "request").mockImplementation((config) => {
     if (!config.onDownloadProgress) return request(config);
     config.onDownloadProgress({ loaded: CONTENT.length / 2 });
-    return new Promise((resolve) => (resolveRequest = resolve));
+    return new Promise((resolve) => (resolveResponse = resolve));
   });
   await pressLetter();
   await screen.findByRole("progressbar");
-  return () => act(async () => resolveRequest(response));
+  return () => act(async () => resolveResponse(response));
 };
 
 it("lists a file without downloading it", async () => {
