@@ -14,8 +14,10 @@ import {
 } from "../../../dev/testing/app";
 import { advanceDateByOneDay } from "../../../dev/testing/clock";
 import { CHILD, PARENT, buildLabResult, buildVaccination } from "../../../dev/testing/fixtures";
+import { addNote } from "../../../dev/testing/notes";
 import { createLinkedPhone } from "../../../dev/testing/phone";
 import { createScenario } from "../../../dev/testing/scenario";
+import { synchronize } from "../../store/sync/synchronize";
 
 const OFFLINE_BANNER = /^Offline · Last synced today, \d\d:\d\d$/;
 const FAMILY = {
@@ -98,6 +100,19 @@ it("shows the banner after a stalled request is aborted", async () => {
   await syncApp(phone, { mode: "slow" });
 
   expect(screen.getByText(OFFLINE_BANNER)).toBeVisible();
+});
+
+it("shows the banner after the first failed push, while later steps still wait", async () => {
+  const phone = await renderLinkedApp();
+  const rejection = { route: "POST /sync", status: 503, code: "unavailable" };
+  await phone.scenario.update({ rejection, mode: "slow", modeRoute: "GET /revisions" });
+  await addNote(phone, "Pending note");
+
+  phone.store.dispatch(synchronize());
+
+  expect(
+    await screen.findByText(/^The record service is down/, {}, { timeout: 10_000 }),
+  ).toBeVisible();
 });
 
 it("gives the date of the last sync on the next day", async () => {

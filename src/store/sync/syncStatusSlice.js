@@ -12,6 +12,10 @@ const syncStatusSlice = createSlice({
     downloadProgressed: (state, { payload }) => {
       state.download = payload;
     },
+    /** Shows the failure at once, because each later step may wait for its own timeout. */
+    syncStepFailed: (state, { payload }) => {
+      state.errorCode ??= payload;
+    },
     syncEnded: (state, { payload }) => ({ isSyncing: false, errorCode: payload, download: null }),
   },
   extraReducers: (builder) =>
@@ -28,7 +32,8 @@ const syncStatusSlice = createSlice({
   },
 });
 
-export const { syncStarted, downloadProgressed, syncEnded } = syncStatusSlice.actions;
+export const { syncStarted, downloadProgressed, syncStepFailed, syncEnded } =
+  syncStatusSlice.actions;
 export const { selectIsSyncing, selectSyncErrorCode, selectIsOffline, selectDownload } =
   syncStatusSlice.selectors;
 export default syncStatusSlice.reducer;

@@ -12,7 +12,7 @@ import { pullReports, pushReports } from "../reports/reportSync";
 import { selectLaunchStatus } from "../session/sessionSlice";
 import { pullUserRecords, pushUserRecords } from "../userRecords/userRecordSync";
 import { pullCompleted, selectLastSync, syncEpochReceived } from "./lastSyncSlice";
-import { syncEnded, syncStarted } from "./syncStatusSlice";
+import { syncEnded, syncStarted, syncStepFailed } from "./syncStatusSlice";
 
 const SYNC_TASK_PRIORITY = -1;
 
@@ -24,6 +24,7 @@ const runSteps = async (dispatch, steps) => {
       await dispatch(step);
     } catch (error) {
       errors.push(error);
+      dispatch(syncStepFailed(getErrorCode(error)));
     }
   }
   return errors;
